@@ -1,0 +1,61 @@
+import {StyleSheet, View} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
+
+import {sizes, spacing} from '../constants/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+
+export default function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  left,
+  right,
+  onPress,
+  chevron = Boolean(onPress),
+  role = 'button',
+  ...touchableProps
+}) {
+  const content = (
+    <View style={styles.row}>
+      {left}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={titleColor}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {right}
+      {chevron && <Icon name="chevron-forward" color="outline" />}
+    </View>
+  );
+
+  if (!onPress) {
+    return content;
+  }
+  return (
+    <TouchableRipple
+      role={role}
+      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      onPress={onPress}
+      {...touchableProps}>
+      {content}
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: {flex: 1, gap: spacing.xxs},
+});

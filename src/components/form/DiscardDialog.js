@@ -1,0 +1,15 @@
+import ConfirmDialog from '../ConfirmDialog';
+
+/** Takes useDiscardGuard's `dialogProps`; other props replace the wording. */
+export default function DiscardDialog(dialogProps) {
+  return (
+    <ConfirmDialog
+      destructive
+      title="Discard changes?"
+      body="What you changed here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      {...dialogProps}
+    />
+  );
+}

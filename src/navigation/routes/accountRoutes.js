@@ -1,0 +1,6 @@
+const accountRoutes = {
+  tabScreens: {},
+  stackScreens: {},
+};
+
+export default accountRoutes;

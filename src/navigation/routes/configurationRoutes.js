@@ -1,0 +1,5 @@
+const configurationRoutes = {
+  stackScreens: {},
+};
+
+export default configurationRoutes;

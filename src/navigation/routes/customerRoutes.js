@@ -1,0 +1,6 @@
+const customerRoutes = {
+  tabScreens: {},
+  stackScreens: {},
+};
+
+export default customerRoutes;

@@ -1,0 +1,6 @@
+const setupRoutes = {
+  tabScreens: {},
+  stackScreens: {},
+};
+
+export default setupRoutes;

@@ -1,0 +1,6 @@
+const siteRoutes = {
+  tabScreens: {},
+  stackScreens: {},
+};
+
+export default siteRoutes;
