@@ -33,42 +33,46 @@ export default function BottomSheet({
   }
   return (
     <Overlay label={label}>
-      <Modal
-        visible
-        dismissable={dismissable}
-        // Paper calls onDismiss for VoiceOver's escape gesture regardless of `dismissable`.
-        onDismiss={dismissable ? onDismiss : undefined}
-        overlayAccessibilityLabel="Dismiss"
-        style={styles.wrapper}
-        contentContainerStyle={[
-          styles.sheet,
-          !scrollable && styles.fill,
-          {paddingBottom: insets.bottom},
-        ]}>
-        {Boolean(title) && (
-          <View style={styles.header}>
-            <AppText role="heading" variant="title" style={styles.fill}>
-              {title}
-            </AppText>
-            {dismissable && (
-              <IconButton
-                icon="close"
-                label="Close"
-                color="textSecondary"
-                onPress={onDismiss}
-              />
-            )}
-          </View>
-        )}
-        {scrollable ? (
-          <FormScrollView contentContainerStyle={styles.content}>
-            {children}
-          </FormScrollView>
-        ) : (
-          <View style={[styles.content, styles.fill]}>{children}</View>
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </Modal>
+      {availableHeight => (
+        <Modal
+          visible
+          dismissable={dismissable}
+          // Paper calls onDismiss for VoiceOver's escape gesture regardless of `dismissable`.
+          onDismiss={dismissable ? onDismiss : undefined}
+          overlayAccessibilityLabel="Dismiss"
+          style={styles.wrapper}
+          contentContainerStyle={[
+            styles.sheet,
+            scrollable
+              ? {maxHeight: availableHeight}
+              : {height: availableHeight},
+            {paddingBottom: insets.bottom},
+          ]}>
+          {Boolean(title) && (
+            <View style={styles.header}>
+              <AppText role="heading" variant="title" style={styles.fill}>
+                {title}
+              </AppText>
+              {dismissable && (
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  color="textSecondary"
+                  onPress={onDismiss}
+                />
+              )}
+            </View>
+          )}
+          {scrollable ? (
+            <FormScrollView contentContainerStyle={styles.content}>
+              {children}
+            </FormScrollView>
+          ) : (
+            <View style={[styles.content, styles.fill]}>{children}</View>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Modal>
+      )}
     </Overlay>
   );
 }
@@ -77,7 +81,6 @@ const createStyles = colors =>
   StyleSheet.create({
     wrapper: {justifyContent: 'flex-end', marginBottom: 0},
     sheet: {
-      maxHeight: '96%',
       paddingTop: spacing.md,
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Dialog} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {radii, spacing} from '../constants/theme';
 import useAnnouncement from '../hooks/useAnnouncement';
@@ -20,6 +21,7 @@ export default function ConfirmDialog({
   onDismiss,
   children,
 }) {
+  const insets = useSafeAreaInsets();
   useAnnouncement(visible && title);
 
   if (!visible) {
@@ -27,40 +29,41 @@ export default function ConfirmDialog({
   }
   return (
     <Overlay label={title}>
-      <Dialog
-        visible
-        dismissable={!loading}
-        onDismiss={onDismiss}
-        style={styles.dialog}>
-        <FormScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          {Boolean(body) && <AppText color="textSecondary">{body}</AppText>}
-          {children}
-          <View style={styles.actions}>
-            <Button
-              label={confirmLabel}
-              variant={destructive ? 'destructiveFilled' : 'primary'}
-              loading={loading}
-              onPress={onConfirm}
-            />
-            <Button
-              label={cancelLabel}
-              variant="outlined"
-              disabled={loading}
-              onPress={onDismiss}
-            />
-          </View>
-        </FormScrollView>
-      </Dialog>
+      {availableHeight => (
+        <Dialog
+          visible
+          dismissable={!loading}
+          onDismiss={onDismiss}
+          style={[styles.dialog, {maxHeight: availableHeight - insets.bottom}]}>
+          <FormScrollView contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {Boolean(body) && <AppText color="textSecondary">{body}</AppText>}
+            {children}
+            <View style={styles.actions}>
+              <Button
+                label={confirmLabel}
+                variant={destructive ? 'destructiveFilled' : 'primary'}
+                loading={loading}
+                onPress={onConfirm}
+              />
+              <Button
+                label={cancelLabel}
+                variant="outlined"
+                disabled={loading}
+                onPress={onDismiss}
+              />
+            </View>
+          </FormScrollView>
+        </Dialog>
+      )}
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '92%',
     marginHorizontal: spacing.lg,
     marginVertical: 0,
     borderRadius: radii.sheet,

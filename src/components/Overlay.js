@@ -3,21 +3,35 @@ import {
   useIsFocused,
   useNavigation,
 } from '@react-navigation/native';
-import {useEffect} from 'react';
-import {Keyboard, KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {useEffect, useState} from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import {Portal} from 'react-native-paper';
 import Animated, {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {spacing} from '../constants/theme';
 
 const FADE_IN = {animationName: {from: {opacity: 0}}, animationDuration: 150};
 
 /**
  * The layer that holds a dialog or a sheet: above every screen, clear of the
  * keyboard, and hidden while another screen covers its owner.
+ *
+ * `children` is a function of the available height in points. On iOS Paper
+ * splits a modal into two views, on which a percentage height has no effect.
  */
 export default function Overlay({label, children}) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
+  const insets = useSafeAreaInsets();
+  const {height: windowHeight} = useWindowDimensions();
+  const [height, setHeight] = useState(windowHeight);
 
   // An open keyboard would keep typing into a field behind the overlay.
   useEffect(() => Keyboard.dismiss(), []);
@@ -34,8 +48,9 @@ export default function Overlay({label, children}) {
             role="dialog"
             aria-modal
             aria-label={label}
+            onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
             style={[styles.fill, !isMotionReduced && FADE_IN]}>
-            {children}
+            {children(height - insets.top - spacing.lg)}
           </Animated.View>
         </KeyboardAvoidingView>
       </NavigationContext>
