@@ -1,0 +1,3 @@
+export const selectIsOffline = state => state.connectivity.isOffline;
+
+export const selectIsForeground = state => state.connectivity.isForeground;

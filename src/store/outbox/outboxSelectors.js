@@ -1,0 +1,37 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import {isUserChange} from './outboxItems';
+import {findDependentItems, planOutbox} from './outboxOrder';
+
+export const selectOutboxItemById = (state, itemId) =>
+  state.tables.outbox[itemId];
+
+/** The whole outbox, oldest first. */
+export const selectOutboxItems = createSelector(
+  [state => state.tables.outbox],
+  outbox =>
+    Object.values(outbox).sort(
+      (first, second) => first.sequence - second.sequence,
+    ),
+);
+
+export const selectIsOutboxEmpty = state =>
+  selectOutboxItems(state).length === 0;
+
+/** The installer's own changes that the server has not accepted yet. */
+export const selectPendingChanges = createSelector([selectOutboxItems], items =>
+  items.filter(isUserChange),
+);
+
+export const selectPendingChangeCount = state =>
+  selectPendingChanges(state).length;
+
+/** A Set of the ids of items that wait behind an earlier item. */
+export const selectBlockedItemIds = createSelector(
+  [selectOutboxItems],
+  items => planOutbox(items, Date.now()).blockedItemIds,
+);
+
+/** How many other changes are discarded together with `item`. */
+export const selectDependentChangeCount = (state, item) =>
+  findDependentItems(selectPendingChanges(state), item).length;

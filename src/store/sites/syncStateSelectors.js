@@ -1,0 +1,86 @@
+import {createSelector} from '@reduxjs/toolkit';
+
+import {areSettingsConfirmed, isPendingDevice} from '../../pmu/versions';
+import {selectConflictSiteIds} from '../drafts/draftSelectors';
+import {ITEM_STATUSES} from '../outbox/outboxItems';
+import {selectPendingChanges} from '../outbox/outboxSelectors';
+import {
+  selectConfigurationsBySiteId,
+  selectMaxAttemptedDeviceVersion,
+  selectPmusBySerial,
+  selectSiteById,
+} from '../records/recordSelectors';
+
+export const SYNC_STATES = Object.freeze({
+  failed: 'failed',
+  pendingDevice: 'pendingDevice',
+  pending: 'pending',
+  synced: 'synced',
+});
+
+/** Returns a function from a site to its sync state, for use over many sites. */
+export const selectSyncStateGetter = createSelector(
+  [
+    selectPendingChanges,
+    selectConflictSiteIds,
+    selectConfigurationsBySiteId,
+    selectPmusBySerial,
+  ],
+  (pendingChanges, conflictSiteIds, configurations, pmus) => {
+    const getSiteId = item => item.payload.siteId;
+    const pendingSiteIds = new Set(pendingChanges.map(getSiteId));
+    const failedSiteIds = new Set([
+      ...conflictSiteIds,
+      ...pendingChanges.filter(hasFailed).map(getSiteId),
+    ]);
+
+    return function getSyncState(site) {
+      if (failedSiteIds.has(site.id)) {
+        return SYNC_STATES.failed;
+      }
+      const isAwaitingTap =
+        site.status === 'active' &&
+        isPendingDevice({
+          configurationId: configurations[site.id]?.id,
+          confirmedConfiguration: site.confirmedConfiguration,
+          maxAttemptedDeviceVersion:
+            pmus[site.pmuSerial]?.maxAttemptedDeviceVersion ?? 0,
+        });
+      if (isAwaitingTap) {
+        return SYNC_STATES.pendingDevice;
+      }
+      return pendingSiteIds.has(site.id)
+        ? SYNC_STATES.pending
+        : SYNC_STATES.synced;
+    };
+  },
+);
+
+export function selectSiteSyncState(state, siteId) {
+  const site = selectSiteById(state, siteId);
+  return site && selectSyncStateGetter(state)(site);
+}
+
+/** The site's oldest change that is out of retries or was rejected. */
+export const selectSiteFailedChange = (state, siteId) =>
+  selectPendingChanges(state).find(
+    item => item.payload.siteId === siteId && hasFailed(item),
+  );
+
+/** The settings that the PMU is known to hold, or null. */
+export function selectConfirmedSettings(state, siteId) {
+  const {confirmedConfiguration = null, pmuSerial} =
+    selectSiteById(state, siteId) ?? {};
+  const isConfirmed = areSettingsConfirmed({
+    confirmedConfiguration,
+    maxAttemptedDeviceVersion: selectMaxAttemptedDeviceVersion(
+      state,
+      pmuSerial,
+    ),
+  });
+  return isConfirmed ? confirmedConfiguration.settings : null;
+}
+
+function hasFailed(item) {
+  return item.status !== ITEM_STATUSES.queued;
+}
