@@ -1,0 +1,71 @@
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
+import {useDispatch} from 'react-redux';
+
+import {FAILURE_CODES} from '../constants/failureCodes';
+import {scanPmu} from '../store/pmu/readThunks';
+import useIsForeground from './useIsForeground';
+import useServices from './useServices';
+
+/**
+ * Waits for one tap while the screen is focused and the app is in the
+ * foreground. `result` is null until the scan ends, and then that of scanPmu.
+ *
+ * An ended scan does not restart by itself, since on iOS that would reopen the
+ * system sheet. It restarts on `restartScan`, when the screen regains the focus
+ * and when NFC is switched on.
+ *
+ * @param {object} options
+ * @param {string} [options.expectedSerial] Any other PMU is a failure.
+ * @param {(result: {device: object, siteId: string|null}) => void} options.onScanned
+ */
+export default function usePmuScan({expectedSerial, onScanned}) {
+  const dispatch = useDispatch();
+  const {nfc} = useServices();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const [result, setResult] = useState(null);
+  const isScanning = isFocused && isForeground && result === null;
+
+  const restartScan = useCallback(() => setResult(null), []);
+
+  const handleResult = useEffectEvent(scanResult => {
+    setResult(scanResult);
+    if (!scanResult.failure) {
+      onScanned(scanResult);
+    }
+  });
+
+  useEffect(() => {
+    if (!isScanning) {
+      return;
+    }
+    const controller = new AbortController();
+    const {signal} = controller;
+    dispatch(scanPmu({signal, expectedSerial})).then(scanResult => {
+      if (!signal.aborted) {
+        handleResult(scanResult);
+      }
+    });
+    return () => controller.abort();
+  }, [dispatch, expectedSerial, isScanning]);
+
+  // Returned as the clean-up, so that the result is cleared on blur.
+  useFocusEffect(useCallback(() => restartScan, [restartScan]));
+
+  useEffect(
+    () =>
+      nfc.subscribeToAvailability(availability => {
+        if (availability === 'enabled') {
+          restartScan();
+        }
+      }),
+    [nfc, restartScan],
+  );
+
+  function cancelScan() {
+    setResult({failure: {code: FAILURE_CODES.cancelled}});
+  }
+
+  return {result, cancelScan, restartScan};
+}
