@@ -2,12 +2,15 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
 
 import {sizes, spacing} from '../constants/theme';
 import useThemedStyles from '../hooks/useThemedStyles';
+import {selectHasCompletedFirstDownload} from '../store/sync/syncSelectors';
 import AppRefreshControl from './AppRefreshControl';
 import FormScrollView from './form/FormScrollView';
 import LargeTitleHeader from './LargeTitleHeader';
+import FirstDownloadBanner from './launch/FirstDownloadBanner';
 import OfflineBanner from './OfflineBanner';
 import ScreenHeader from './ScreenHeader';
 
@@ -35,6 +38,7 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const isDownloaded = useSelector(selectHasCompletedFirstDownload);
 
   return (
     <KeyboardAvoidingView
@@ -64,6 +68,7 @@ export default function Screen({
         />
       )}
       {offlineBanner && <OfflineBanner />}
+      {hasTabBar && !isDownloaded && <FirstDownloadBanner />}
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       {scrollable ? (
         <FormScrollView

@@ -6,6 +6,7 @@ import {runSessions} from './auth/sessionSaga';
 import {watchConnectivity} from './connectivity/connectivitySaga';
 import {createDatabase} from './persistence/createDatabase';
 import rootReducer, {sagasCrashed} from './rootReducer';
+import {teamApi} from './team/teamApi';
 
 /** Cancels the store's sagas, with their timers, subscriptions and socket. */
 export const appStopped = createAction('app/stopped');
@@ -25,7 +26,7 @@ export function createAppStore(services) {
         // Both checks traverse every record on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(sagaMiddleware),
+      }).concat(teamApi.middleware, sagaMiddleware),
   });
   sagaMiddleware
     .run(runRootSaga)

@@ -5,6 +5,7 @@ import connectivity from './connectivity/connectivitySlice';
 import history from './history/historySlice';
 import tables from './persistence/tablesReducer';
 import sync from './sync/syncSlice';
+import {teamApi} from './team/teamApi';
 
 export const sagasCrashed = createAction('app/sagasCrashed');
 
@@ -18,6 +19,7 @@ const combinedReducer = combineReducers({
   history,
   sync,
   tables,
+  [teamApi.reducerPath]: teamApi.reducer,
 });
 
 const isSessionEnd = isAnyOf(sessionEnded, sessionStorageFailed);

@@ -1,6 +1,11 @@
+import AccountScreen from '../../screens/AccountScreen';
+import HelpTopicsScreen from '../../screens/HelpTopicsScreen';
+import TeamScreen from '../../screens/TeamScreen';
+
 const accountRoutes = {
-  tabScreens: {},
-  stackScreens: {},
+  tabScreens: {Account: AccountScreen},
+  stackScreens: {Help: HelpTopicsScreen},
+  leadScreens: {Team: TeamScreen},
 };
 
 export default accountRoutes;

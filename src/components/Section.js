@@ -1,0 +1,19 @@
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../constants/theme';
+import AppText from './AppText';
+
+export default function Section({title, children}) {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.sm, marginBottom: spacing.sm},
+});

@@ -1,0 +1,8 @@
+import {getAccountErrorMessage} from '../../constants/accountErrorMessages';
+import Notice from '../Notice';
+
+export default function AccountErrorNotice({code}) {
+  return code ? (
+    <Notice tone="error" {...getAccountErrorMessage(code)} />
+  ) : null;
+}

@@ -1,0 +1,15 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+
+import ResetPasswordScreen from '../screens/ResetPasswordScreen';
+import SignInScreen from '../screens/SignInScreen';
+
+const Stack = createNativeStackNavigator();
+
+export default function SignedOutNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    </Stack.Navigator>
+  );
+}
