@@ -1,5 +1,7 @@
+import InstallationsScreen from '../../screens/InstallationsScreen';
+
 const siteRoutes = {
-  tabScreens: {},
+  tabScreens: {Installations: InstallationsScreen},
   stackScreens: {},
 };
 
