@@ -1,0 +1,53 @@
+import {memo} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+
+import {spacing} from '../../constants/theme';
+import useCustomerSearch from '../../hooks/useCustomerSearch';
+import Avatar from '../Avatar';
+import Icon from '../Icon';
+import ListRow from '../ListRow';
+import CustomerSearchField from './CustomerSearchField';
+import NoMatchingCustomers from './NoMatchingCustomers';
+
+const PickerRow = memo(({customer, isSelected, onSelect}) => (
+  <ListRow
+    title={customer.name}
+    subtitle={customer.address}
+    aria-label={`${customer.name}, ${customer.address}${isSelected ? ', selected' : ''}`}
+    left={<Avatar name={customer.name} />}
+    right={
+      isSelected && <Icon name="checkmark-circle" size="lg" color="accent" />
+    }
+    chevron={false}
+    onPress={() => onSelect(customer.id)}
+  />
+));
+
+/** The searchable list inside the customer chooser's sheet. */
+export default function CustomerPicker({selectedId, onSelect, onCreate}) {
+  const {query, setQuery, matchingCustomers} = useCustomerSearch();
+  return (
+    <>
+      <CustomerSearchField value={query} onChangeText={setQuery} />
+      <FlatList
+        data={matchingCustomers}
+        renderItem={({item}) => (
+          <PickerRow
+            customer={item}
+            isSelected={item.id === selectedId}
+            onSelect={onSelect}
+          />
+        )}
+        ListEmptyComponent={<NoMatchingCustomers onCreate={onCreate} />}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        style={styles.list}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The rows have their own padding and reach the edges of the sheet.
+  list: {marginHorizontal: -spacing.lg, marginBottom: -spacing.lg},
+});
