@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGES = [
   '@reduxjs',
   '@rnmapbox',
   'color[^/]*',
+  'get-port',
   'immer',
   'react-redux',
 ];
@@ -25,12 +26,14 @@ const reactNativeProject = {
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpTestingLibrary.js'],
 };
 
-function createPlatformProject(platform) {
+function createPlatformProject({platform, excludedPlatform}) {
   return {
     ...reactNativeProject,
     displayName: platform,
     haste: {...reactNativePreset.haste, defaultPlatform: platform},
+    setupFiles: ['<rootDir>/__tests__/support/native/setUpNativeModules.js'],
     testRegex: `${PLATFORM_TEST_PATHS}.*\\.test\\.js$`,
+    testPathIgnorePatterns: [`__tests__/services/${excludedPlatform}/`],
   };
 }
 
@@ -40,6 +43,8 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      transform: {'\\.m?js$': 'babel-jest'},
+      transformIgnorePatterns: ['node_modules/(?!get-port/)'],
       testRegex: `${NODE_TEST_DIRECTORIES}.*\\.test\\.js$`,
     },
     {
@@ -48,7 +53,7 @@ module.exports = {
       testRegex: '__tests__/.*\\.test\\.js$',
       testPathIgnorePatterns: [NODE_TEST_DIRECTORIES, PLATFORM_TEST_PATHS],
     },
-    createPlatformProject('android'),
-    createPlatformProject('ios'),
+    createPlatformProject({platform: 'android', excludedPlatform: 'ios'}),
+    createPlatformProject({platform: 'ios', excludedPlatform: 'android'}),
   ],
 };

@@ -23,13 +23,11 @@ function assertStorable([key, value]) {
   }
 }
 
-/** In-memory storage with a phone's limits. `onChange` receives all entries. */
-export function createFakeStorage({initialEntries = {}, onChange} = {}) {
+/** In-memory storage with a phone's limits. */
+export function createFakeStorage({initialEntries = {}} = {}) {
   const values = new Map(Object.entries(initialEntries));
   let areReadsFailing = false;
   let areWritesFailing = false;
-
-  const getEntries = () => Object.fromEntries(values);
 
   function assertReadable() {
     if (areReadsFailing) {
@@ -61,16 +59,14 @@ export function createFakeStorage({initialEntries = {}, onChange} = {}) {
       assertKeyCount(entries);
       entries.forEach(assertStorable);
       entries.forEach(([key, value]) => values.set(key, value));
-      onChange?.(getEntries());
     },
     async removeMany(keys) {
       assertWritable();
       assertKeyCount(keys);
       keys.forEach(key => values.delete(key));
-      onChange?.(getEntries());
     },
 
-    getEntries,
+    getEntries: () => Object.fromEntries(values),
     setReadsFailing(isFailing) {
       areReadsFailing = isFailing;
     },

@@ -1,0 +1,19 @@
+import Config from 'react-native-config';
+
+import {version} from '../../package.json';
+
+function readSetting(name) {
+  return Config[name]?.trim() ?? '';
+}
+
+/** The settings that the native build copied from `.env`. */
+export function readBuildSettings() {
+  return {
+    appConfig: {
+      apiUrl: readSetting('API_URL').replace(/\/+$/, ''),
+      appVersion: version,
+      isReleaseBuild: !__DEV__,
+    },
+    mapboxAccessToken: readSetting('MAPBOX_ACCESS_TOKEN'),
+  };
+}
