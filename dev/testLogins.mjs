@@ -1,6 +1,6 @@
 export const TEST_PASSWORD = 'amptap-demo';
 
-function buildLogin(name, email, role) {
+export function buildLogin(name, email, role) {
   return {name, email, role, password: TEST_PASSWORD};
 }
 

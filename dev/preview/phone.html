@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Amptap</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./fonts.css" />
+    <link rel="stylesheet" href="./phone/phone.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <div class="status-bar" aria-hidden="true"></div>
+    <div class="home-indicator" aria-hidden="true"></div>
+    <script type="module" src="./phone/index.js"></script>
+  </body>
+</html>

@@ -1,0 +1,22 @@
+import {delMany, entries, setMany} from 'idb-keyval';
+
+import {createFakeStorage} from '../../fakes/fakeStorage';
+
+/** The fake storage, written through to IndexedDB so that it survives a reload. */
+export async function createPersistentStorage() {
+  const storage = createFakeStorage({
+    initialEntries: Object.fromEntries(await entries()),
+  });
+
+  return {
+    ...storage,
+    async setMany(valuesByKey) {
+      await storage.setMany(valuesByKey);
+      await setMany(Object.entries(valuesByKey));
+    },
+    async removeMany(keys) {
+      await storage.removeMany(keys);
+      await delMany(keys);
+    },
+  };
+}
