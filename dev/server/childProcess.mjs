@@ -5,9 +5,9 @@ import {promisify} from 'node:util';
 /** Resolves with `{stdout, stderr}`; rejects on a non-zero exit status. */
 export const runProgram = promisify(execFile);
 
-/** Sends `signal` to `child` and waits for it to exit. */
+/** Sends `signal` to `child`, if it is running, and waits for it to exit. */
 export async function stopProcess(child, signal = 'SIGTERM') {
-  const wasRunning = child.kill(signal);
+  const wasRunning = child?.kill(signal);
   if (wasRunning) {
     await once(child, 'exit');
   }

@@ -44,14 +44,6 @@ export function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
-export async function hasDatabase(databaseName) {
-  const {rowCount} = await runMaintenanceQuery(
-    'SELECT FROM pg_database WHERE datname = $1',
-    [databaseName],
-  );
-  return rowCount > 0;
-}
-
 export async function createDatabase(databaseName) {
   await runMaintenanceQuery(
     `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`,
@@ -61,5 +53,20 @@ export async function createDatabase(databaseName) {
 export async function dropDatabase(databaseName) {
   await runMaintenanceQuery(
     `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`,
+  );
+}
+
+/** Resolves with undefined if the database does not exist. */
+export async function fetchDatabaseComment(databaseName) {
+  const {rows} = await runMaintenanceQuery(
+    "SELECT shobj_description(oid, 'pg_database') AS comment FROM pg_database WHERE datname = $1",
+    [databaseName],
+  );
+  return rows[0]?.comment;
+}
+
+export async function setDatabaseComment(databaseName, comment) {
+  await runMaintenanceQuery(
+    `COMMENT ON DATABASE ${pg.escapeIdentifier(databaseName)} IS ${pg.escapeLiteral(comment)}`,
   );
 }

@@ -1,0 +1,120 @@
+import {EVENING_PEAK} from './settings.mjs';
+
+const FLAT_SERIALS = [
+  'PMU-A41001',
+  'PMU-A41002',
+  'PMU-A41007',
+  'PMU-A4100C',
+  'PMU-A41013',
+  'PMU-A41014',
+  'PMU-A4101B',
+  'PMU-A41020',
+];
+
+const FLATS = FLAT_SERIALS.map((pmuSerial, index) => ({
+  name: `Redcliffe Wharf, Flat ${index + 5}`,
+  customerKey: 'redcliffe',
+  address: 'Redcliffe Wharf, Redcliffe Way, Bristol BS1 6SR',
+  lat: 51.4486,
+  lng: -2.5922,
+  pmuSerial,
+  settings: {maxLoadAmps: 40, gridLimitKw: 3.6, ...EVENING_PEAK},
+  daysAgo: 23,
+  userKey: 'jo',
+}));
+
+export const HOME_SITES = [
+  {
+    name: 'Alder Lane garage',
+    customerKey: 'raman',
+    lat: 51.4705,
+    lng: -2.5938,
+    pmuSerial: 'PMU-7F21A9',
+    settings: {gridLimitKw: 5, backupReservePct: 10},
+    daysAgo: 184,
+    userKey: 'sam',
+    history: [
+      {
+        daysAgo: 131,
+        userKey: 'sam',
+        action: 'save',
+        settings: {gridLimitKw: 7.2, ...EVENING_PEAK},
+      },
+      {daysAgo: 58, userKey: 'jo', action: 'read'},
+      {
+        daysAgo: 57,
+        userKey: 'jo',
+        action: 'save',
+        settings: {backupReservePct: 20},
+      },
+      {
+        daysAgo: 56,
+        userKey: 'jo',
+        action: 'failSync',
+        note: 'Can’t reach the server',
+      },
+      {daysAgo: 0, userKey: 'sam', action: 'read'},
+    ],
+  },
+  {
+    name: 'Canal Street studio',
+    customerKey: 'raman',
+    address: '6 Canal Street, Bristol BS2 0QW',
+    lat: 51.4521,
+    lng: -2.5712,
+    pmuSerial: 'PMU-20D6B3',
+    settings: {maxLoadAmps: 25, gridLimitKw: 3.6},
+    daysAgo: 96,
+    userKey: 'jo',
+  },
+  {
+    name: 'Orchard House',
+    customerKey: 'lin',
+    lat: 51.4302,
+    lng: -2.6571,
+    pmuSerial: 'PMU-19E4C2',
+    model: 'P100',
+    firmware: '1.9.3',
+    settings: {maxLoadAmps: 63, gridLimitKw: 11, ...EVENING_PEAK},
+    daysAgo: 240,
+    userKey: 'sam',
+    history: [
+      {daysAgo: 44, userKey: 'ravi', action: 'read', pmuStatus: 'fault'},
+      {
+        daysAgo: 41,
+        userKey: 'ravi',
+        action: 'replacePmu',
+        previousPmuSerial: 'PMU-19E4C2',
+        pmuSerial: 'PMU-5A9F10',
+      },
+      {daysAgo: 40, userKey: 'ravi', action: 'confirm'},
+    ],
+  },
+  {
+    name: 'Greenbank Road loft',
+    customerKey: 'hassan',
+    pmuSerial: 'PMU-C07D55',
+    isApplied: false,
+    settings: {maxLoadAmps: 20, gridLimitKw: 0},
+    daysAgo: 3,
+    userKey: 'niamh',
+  },
+  {
+    name: 'Orchard House annexe',
+    customerKey: 'lin',
+    lat: 51.4305,
+    lng: -2.6565,
+    pmuSerial: 'PMU-0B3318',
+    daysAgo: 238,
+    userKey: 'sam',
+    history: [
+      {
+        daysAgo: 41,
+        userKey: 'ravi',
+        action: 'decommission',
+        note: 'Annexe now fed from the main house',
+      },
+    ],
+  },
+  ...FLATS,
+];
