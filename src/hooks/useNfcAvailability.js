@@ -1,25 +1,22 @@
 import {useEffect, useState} from 'react';
 
+import useIsForeground from './useIsForeground';
 import useServices from './useServices';
 
 /** Returns 'enabled', 'disabled' or 'unsupported', and null until it is known. */
 export default function useNfcAvailability() {
-  const {nfc, appState} = useServices();
+  const {nfc} = useServices();
+  const isForeground = useIsForeground();
   const [availability, setAvailability] = useState(null);
 
   useEffect(() => nfc.subscribeToAvailability(setAvailability), [nfc]);
 
+  // A suspended app can miss the system's notification.
   useEffect(() => {
-    const refreshAvailability = () =>
+    if (isForeground) {
       nfc.getAvailability().then(setAvailability);
-    refreshAvailability();
-    // A suspended app can miss the system's notification.
-    return appState.subscribe(isForeground => {
-      if (isForeground) {
-        refreshAvailability();
-      }
-    });
-  }, [nfc, appState]);
+    }
+  }, [nfc, isForeground]);
 
   return availability;
 }

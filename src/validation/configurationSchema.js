@@ -1,3 +1,4 @@
+import {shallowEqual} from 'react-redux';
 import {z} from 'zod';
 
 import {LIMITS} from '../constants/settings';
@@ -77,4 +78,9 @@ export function mergeValidValues(baseSettings, values) {
     ...Object.fromEntries(limits),
     ...tariffSchema.safeParse(values).data,
   });
+}
+
+/** Whether the form's `values` are valid and parse to `settings`. */
+export function matchesSettings(values, settings) {
+  return shallowEqual(configurationSchema.safeParse(values).data, settings);
 }

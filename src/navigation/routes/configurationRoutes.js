@@ -1,5 +1,11 @@
+import EditConfigurationScreen from '../../screens/EditConfigurationScreen';
+import HistoryScreen from '../../screens/HistoryScreen';
+
 const configurationRoutes = {
-  stackScreens: {},
+  stackScreens: {
+    EditConfiguration: EditConfigurationScreen,
+    History: HistoryScreen,
+  },
 };
 
 export default configurationRoutes;

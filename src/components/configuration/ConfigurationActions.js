@@ -1,0 +1,61 @@
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {spacing} from '../../constants/theme';
+import {
+  selectSiteSyncState,
+  SYNC_STATES,
+} from '../../store/sites/syncStateSelectors';
+import {mergeValidValues} from '../../validation/configurationSchema';
+import AppText from '../AppText';
+import Button from '../Button';
+import ChangePreview from './ChangePreview';
+
+/** The changes in the form's `values`, above the two ways to save them. */
+export default function ConfigurationActions({
+  base,
+  values,
+  isUnchanged,
+  onApplyLive,
+  onSaveWithoutDevice,
+}) {
+  const isPendingDevice = useSelector(
+    state =>
+      selectSiteSyncState(state, base.siteId) === SYNC_STATES.pendingDevice,
+  );
+
+  return (
+    <>
+      {isUnchanged && (
+        <AppText centered color="textSecondary">
+          {isPendingDevice
+            ? 'These settings are waiting for the PMU'
+            : 'No changes yet'}
+        </AppText>
+      )}
+      <ChangePreview
+        fromSettings={base.settings}
+        toSettings={mergeValidValues(base.settings, values)}
+      />
+      <Button
+        icon="radio"
+        label="Apply live"
+        disabled={isUnchanged && !isPendingDevice}
+        onPress={onApplyLive}
+        style={styles.applyButton}
+      />
+      <Button
+        compact
+        variant="text"
+        label="Save without device"
+        disabled={isUnchanged}
+        onPress={onSaveWithoutDevice}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Keeps a gloved thumb from pressing the wrong one of the two.
+  applyButton: {marginVertical: spacing.xs},
+});

@@ -1,0 +1,11 @@
+import Card from '../Card';
+import SerialRow from './SerialRow';
+
+export default function ReplacementCard({entry}) {
+  return (
+    <Card>
+      <SerialRow label="Old PMU" serial={entry.previousPmuSerial} />
+      <SerialRow label="New PMU" serial={entry.pmuSerial} />
+    </Card>
+  );
+}

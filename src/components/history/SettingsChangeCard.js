@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../../constants/theme';
+import Card from '../Card';
+import SettingsDiff from '../configuration/SettingsDiff';
+import StatusChip from '../StatusChip';
+import RestoreButton from './RestoreButton';
+import SerialRow from './SerialRow';
+
+const APPLIED_CHIP = {
+  label: 'Applied to PMU',
+  tone: 'success',
+  icon: 'checkmark-circle',
+};
+const SAVED_CHIP = {label: 'Saved without device', tone: 'info', icon: 'radio'};
+
+/** The diff and result of a 'created' or 'configChanged' entry. */
+export default function SettingsChangeCard({siteId, entry}) {
+  const isFirstVersion = entry.type === 'created';
+  return (
+    <Card contentStyle={styles.content}>
+      {isFirstVersion && <SerialRow label="PMU" serial={entry.pmuSerial} />}
+      <SettingsDiff
+        fromSettings={isFirstVersion ? null : getPreviousSettings(entry)}
+        toSettings={entry.settings}
+        marksIncreases={false}
+      />
+      <View style={styles.result}>
+        <StatusChip {...(entry.appliedToDevice ? APPLIED_CHIP : SAVED_CHIP)} />
+        <RestoreButton siteId={siteId} entry={entry} />
+      </View>
+    </Card>
+  );
+}
+
+function getPreviousSettings({settings, diff}) {
+  const previousValues = Object.entries(diff).map(([name, {from}]) => [
+    name,
+    from,
+  ]);
+  return {...settings, ...Object.fromEntries(previousValues)};
+}
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.sm},
+  result: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    marginTop: spacing.xs,
+  },
+});

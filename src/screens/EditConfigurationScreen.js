@@ -1,0 +1,27 @@
+import {useSelector} from 'react-redux';
+
+import ConfigurationEditor from '../components/configuration/ConfigurationEditor';
+import Screen from '../components/Screen';
+import {
+  selectSiteById,
+  selectSiteConfiguration,
+} from '../store/records/recordSelectors';
+
+export default function EditConfigurationScreen({route}) {
+  const {siteId, restoredSettings, restoredVersion} = route.params;
+  const site = useSelector(state => selectSiteById(state, siteId));
+  const configuration = useSelector(state =>
+    selectSiteConfiguration(state, siteId),
+  );
+
+  if (!site || !configuration) {
+    return <Screen title="Edit configuration" />;
+  }
+  return (
+    <ConfigurationEditor
+      site={site}
+      restoredSettings={restoredSettings}
+      restoredVersion={restoredVersion}
+    />
+  );
+}
