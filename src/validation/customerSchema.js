@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {emailSchema} from './emailSchema';
 import {locationSchema, toLocationValue} from './locationSchema';
 import {
   convertEmptyToNull,
@@ -12,8 +13,7 @@ import {
 
 // The patterns and lengths are those of server/api/openapi.yaml.
 const PHONE_CHARACTERS = /^[0-9 +()./#x-]*$/;
-const MIN_PHONE_DIGITS = /^$|^(\D*\d){3}/;
-const OPTIONAL_EMAIL = /^$|^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+const EMPTY_OR_THREE_DIGITS = /^$|^(\D*\d){3}/;
 
 const TYPOGRAPHIC_DASHES = /[\u2010-\u2015\u2212]/g;
 
@@ -22,10 +22,6 @@ function sanitizePhone(text) {
   return sanitizeLine(text.normalize('NFKC'))
     .replace(TYPOGRAPHIC_DASHES, '-')
     .toLowerCase();
-}
-
-function sanitizeEmail(text) {
-  return sanitizeLine(text).toLowerCase();
 }
 
 export const EMPTY_CUSTOMER_VALUES = {
@@ -49,11 +45,13 @@ export const customerSchema = z
         PHONE_CHARACTERS,
         'Use digits and + ( ) - only, with x before an extension',
       )
-      .regex(MIN_PHONE_DIGITS, 'Enter at least 3 digits')
+      .regex(EMPTY_OR_THREE_DIGITS, 'Enter at least 3 digits')
       .transform(convertEmptyToNull),
-    email: createTextSchema(sanitizeEmail, 254)
-      .regex(OPTIONAL_EMAIL, 'Enter an email like name@example.com')
-      .transform(convertEmptyToNull),
+    email: z
+      .string()
+      .overwrite(sanitizeLine)
+      .transform(convertEmptyToNull)
+      .pipe(emailSchema.nullable()),
     address: createAddressSchema('Enter the billing address'),
     notes: createOptionalTextSchema(2000),
     location: locationSchema,

@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+const MAX_ADDRESS_LENGTH = 200;
+
 // Pasted text carries soft hyphens, zero-width spaces and direction marks. The
 // joiners U+200C and U+200D are kept: they are part of emoji and of some words.
 const INVISIBLE_CHARACTERS =
@@ -8,7 +10,7 @@ const LINE_BREAKS = /\r\n?|[\u0085\u2028\u2029]/g;
 const CONTROL_CHARACTERS = /(?![\n\t])\p{Cc}/gu;
 
 /** Removes invisible and control characters, except tabs and line breaks. */
-export function sanitizeText(text) {
+function sanitizeText(text) {
   return text
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(LINE_BREAKS, '\n')
@@ -35,7 +37,7 @@ export function createTextSchema(sanitize, maxLength) {
     .string()
     .overwrite(sanitize)
     .max(maxLength, {
-      error: `Use ${maxLength} characters or fewer`,
+      error: `Use at most ${maxLength} characters`,
       abort: true,
     });
 }
@@ -50,7 +52,10 @@ export function createLineSchema({maxLength, requiredMessage}) {
 }
 
 export function createAddressSchema(requiredMessage) {
-  return createTextSchema(sanitizeAddress, 200).min(1, requiredMessage);
+  return createTextSchema(sanitizeAddress, MAX_ADDRESS_LENGTH).min(
+    1,
+    requiredMessage,
+  );
 }
 
 export function createOptionalTextSchema(maxLength) {

@@ -1,8 +1,10 @@
+import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
-import {shallowEqual, useSelector} from 'react-redux';
+import {useStore} from 'react-redux';
 
 import {selectLikelyDuplicate} from '../../store/customers/duplicateSelectors';
 import AddressField from '../form/AddressField';
+import EmailField from '../form/EmailField';
 import TextField from '../form/TextField';
 import DuplicateCustomerNotice from './DuplicateCustomerNotice';
 
@@ -20,13 +22,15 @@ export default function CustomerFields({
     control: form.control,
     name: ['name', 'phone', 'email'].map(getPath),
   });
-  const duplicate = useSelector(
-    state =>
-      onSelectDuplicate && selectLikelyDuplicate(state, {name, phone, email}),
-    shallowEqual,
+  // Not a subscription: a customer that is being saved would match itself.
+  const store = useStore();
+  const duplicate = useMemo(
+    () => selectLikelyDuplicate(store.getState(), {name, phone, email}),
+    [store, name, phone, email],
   );
 
   const renderDuplicateNotice = fieldName =>
+    onSelectDuplicate &&
     duplicate?.fieldName === fieldName && (
       <DuplicateCustomerNotice
         duplicate={duplicate}
@@ -58,15 +62,11 @@ export default function CustomerFields({
         nextFieldName={getPath('email')}
       />
       {renderDuplicateNotice('phone')}
-      <TextField
+      <EmailField
         form={form}
         name={getPath('email')}
-        label="Email"
         placeholder="Optional"
-        inputMode="email"
-        autoCapitalize="none"
         autoComplete="off"
-        autoCorrect={false}
         nextFieldName={getPath('address')}
       />
       {renderDuplicateNotice('email')}

@@ -1,0 +1,44 @@
+import {selectCustomerById, selectSiteById} from '../records/recordSelectors';
+import {ITEM_STATUSES} from './outboxItems';
+import {selectOutboxItemById, selectPendingChanges} from './outboxSelectors';
+
+// A form compares its values with the base that it opened on. Both selectors
+// return new objects: call them once, not through useSelector.
+//
+// A rejected item blocks later changes to its record, so every edit of that
+// record corrects the item, whether or not `outboxItemId` names it.
+
+/** Returns `{customer, rejectedItem}`; `customer` is undefined for a new one. */
+export function selectCustomerEditBase(state, {customerId, outboxItemId}) {
+  const rejectedItem = outboxItemId
+    ? selectOutboxItemById(state, outboxItemId)
+    : selectRejectedItems(state, ['createCustomer', 'updateCustomer']).find(
+        item => item.payload.customerId === customerId,
+      );
+  const customer = selectCustomerById(
+    state,
+    rejectedItem?.payload.customerId ?? customerId,
+  );
+  return {customer: applyPayload(customer, rejectedItem), rejectedItem};
+}
+
+/** Returns `{site, rejectedItem}`. */
+export function selectSiteEditBase(state, {siteId, outboxItemId}) {
+  const rejectedItem = outboxItemId
+    ? selectOutboxItemById(state, outboxItemId)
+    : selectRejectedItems(state, ['createSite', 'updateSite']).find(
+        item => item.payload.siteId === siteId,
+      );
+  const site = selectSiteById(state, siteId);
+  return {site: applyPayload(site, rejectedItem), rejectedItem};
+}
+
+function selectRejectedItems(state, kinds) {
+  return selectPendingChanges(state).filter(
+    item => item.status === ITEM_STATUSES.rejected && kinds.includes(item.kind),
+  );
+}
+
+function applyPayload(record, item) {
+  return item ? {...record, ...item.payload} : record;
+}
