@@ -64,7 +64,9 @@ export default function BottomSheet({
             </View>
           )}
           {scrollable ? (
-            <FormScrollView contentContainerStyle={styles.content}>
+            <FormScrollView
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}>
               {children}
             </FormScrollView>
           ) : (

@@ -35,7 +35,9 @@ export default function ConfirmDialog({
           dismissable={!loading}
           onDismiss={onDismiss}
           style={[styles.dialog, {maxHeight: availableHeight - insets.bottom}]}>
-          <FormScrollView contentContainerStyle={styles.content}>
+          <FormScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}>
             <AppText role="heading" variant="title">
               {title}
             </AppText>

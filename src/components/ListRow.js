@@ -10,6 +10,7 @@ export default function ListRow({
   subtitle,
   titleColor,
   left,
+  badge,
   right,
   onPress,
   chevron = Boolean(onPress),
@@ -19,15 +20,18 @@ export default function ListRow({
   const content = (
     <View style={styles.row}>
       {left}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" color={titleColor}>
+            {title}
           </AppText>
-        )}
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {badge}
       </View>
       {right}
       {chevron && <Icon name="chevron-forward" color="outline" />}
@@ -57,5 +61,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: {flex: 1, gap: spacing.xxs},
+  // The badge wraps below the text when both do not fit on one line.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  text: {flexGrow: 1, flexShrink: 1, gap: spacing.xxs},
 });

@@ -1,4 +1,5 @@
 import AppVersion from '../components/account/AppVersion';
+import BadgeLegend from '../components/account/BadgeLegend';
 import IconTile from '../components/IconTile';
 import ListCard from '../components/ListCard';
 import ListRow from '../components/ListRow';
@@ -43,6 +44,9 @@ export default function HelpTopicsScreen() {
             />
           ))}
         </ListCard>
+      </Section>
+      <Section title="Badges">
+        <BadgeLegend />
       </Section>
       <Section title="PMU messages">
         <ListCard>

@@ -21,6 +21,7 @@ export default function TextField({
   unit,
   right,
   nextFieldName,
+  formatOnBlur,
   multiline = false,
   style,
   ...inputProps
@@ -47,6 +48,9 @@ export default function TextField({
   function handleBlur() {
     setIsFocused(false);
     scrollToField(null);
+    if (formatOnBlur) {
+      field.onChange(formatOnBlur(field.value));
+    }
     field.onBlur();
   }
 

@@ -39,7 +39,7 @@ export default function MemberSection({title, members, onSelect}) {
                   ? 'Has not set a password yet'
                   : member.email
               }
-              right={<RoleChip user={member} />}
+              badge={<RoleChip user={member} />}
               chevron={false}
               onPress={() => onSelect(member)}
             />
