@@ -13,11 +13,13 @@ import (
 //go:embed openapi.yaml
 var contractYAML []byte
 
-// LoadContract parses the embedded openapi.yaml.
-func LoadContract() (*openapi3.T, error) {
+// Contract is the parsed openapi.yaml.
+var Contract = mustLoadContract()
+
+func mustLoadContract() *openapi3.T {
 	contract, err := openapi3.NewLoader().LoadFromData(contractYAML)
 	if err != nil {
-		return nil, fmt.Errorf("parse openapi.yaml: %w", err)
+		panic(fmt.Errorf("parse openapi.yaml: %w", err))
 	}
-	return contract, nil
+	return contract
 }

@@ -1,6 +1,10 @@
 package api
 
-import "fmt"
+import (
+	"fmt"
+	"maps"
+	"slices"
+)
 
 // NewError returns a refusal that the HTTP layer sends to the client as it is.
 func NewError(code ErrorCode, format string, args ...any) *Error {
@@ -22,5 +26,9 @@ func NewFieldError(field, message string) *Error {
 }
 
 func (e *Error) Error() string {
-	return string(e.Code) + ": " + e.Message
+	text := e.Message
+	for _, field := range slices.Sorted(maps.Keys(e.FieldErrors)) {
+		text += fmt.Sprintf("; %s: %s", field, e.FieldErrors[field])
+	}
+	return text
 }

@@ -682,7 +682,7 @@ components:
         pmuStatus: {$ref: '#/components/schemas/PmuStatus'}
         version: {$ref: '#/components/schemas/Version'}
         deviceVersion: {$ref: '#/components/schemas/Version'}
-        mismatched: {type: boolean}
+        mismatched: {type: boolean, x-go-type-skip-optional-pointer: true}
         updatedAt: {$ref: '#/components/schemas/Timestamp'}
     ChangedRecords:
       type: object

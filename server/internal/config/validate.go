@@ -1,0 +1,82 @@
+package config
+
+import (
+	"errors"
+	"fmt"
+	"net"
+	"net/mail"
+	"net/url"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+const minJWTSecretBytes = 32
+
+func validateDatabaseURL(value string) error {
+	if _, err := pgxpool.ParseConfig(value); err != nil {
+		return errors.New("DATABASE_URL must have the form postgres://user:password@host:5432/database")
+	}
+	return nil
+}
+
+func validatePublicURL(value string) error {
+	if _, ok := parseHTTPURL(value); !ok {
+		return errors.New("PUBLIC_URL must be an http:// or https:// URL without a query")
+	}
+	return nil
+}
+
+func validateJWTSecret(value string) error {
+	if len(value) < minJWTSecretBytes {
+		return fmt.Errorf("JWT_SECRET must have at least %d bytes", minJWTSecretBytes)
+	}
+	return nil
+}
+
+func validateSMTPURL(value string) error {
+	parsed, err := url.Parse(value)
+	if err != nil || parsed.Hostname() == "" || (parsed.Scheme != "smtp" && parsed.Scheme != "smtps") {
+		return errors.New("SMTP_URL must have the form smtp[s]://[user:password@]host[:port]")
+	}
+	return nil
+}
+
+func validateMailFrom(value string) error {
+	if _, err := mail.ParseAddress(value); err != nil {
+		return errors.New("MAIL_FROM must be an email address, optionally as Name <address>")
+	}
+	return nil
+}
+
+func validateListenAddress(value string) error {
+	if _, _, err := net.SplitHostPort(value); err != nil {
+		return errors.New("LISTEN_ADDRESS must have the form [host]:port")
+	}
+	return nil
+}
+
+func validateCORSOrigins(origins []string) error {
+	for index, origin := range origins {
+		if parsed, ok := parseHTTPURL(origin); !ok || parsed.Path != "" {
+			return fmt.Errorf("CORS_ORIGINS item %d must have the form http[s]://host[:port]", index+1)
+		}
+	}
+	return nil
+}
+
+func validateTrustedProxies(proxies []string) error {
+	for index, proxy := range proxies {
+		if _, _, err := net.ParseCIDR(proxy); err != nil && net.ParseIP(proxy) == nil {
+			return fmt.Errorf("TRUSTED_PROXIES item %d must be an IP address or a CIDR range", index+1)
+		}
+	}
+	return nil
+}
+
+func parseHTTPURL(value string) (*url.URL, bool) {
+	parsed, err := url.Parse(value)
+	if err != nil || parsed.Hostname() == "" || parsed.RawQuery != "" || parsed.Fragment != "" {
+		return nil, false
+	}
+	return parsed, parsed.Scheme == "http" || parsed.Scheme == "https"
+}

@@ -1,0 +1,44 @@
+// Package database connects to PostgreSQL, migrates its schema and classifies
+// its errors.
+package database
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+const (
+	connectTimeout   = 5 * time.Second
+	statementTimeout = "8s"
+	// An instance that hangs inside a transaction would otherwise hold its
+	// company's lock against every other instance.
+	idleTransactionTimeout = "15s"
+)
+
+// OpenPool connects to databaseURL and verifies that its schema is migrated.
+func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	poolConfig.ConnConfig.ConnectTimeout = connectTimeout
+	poolConfig.ConnConfig.RuntimeParams["statement_timeout"] = statementTimeout
+	poolConfig.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = idleTransactionTimeout
+
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	if err := checkSchema(ctx, pool); err != nil {
+		pool.Close()
+		return nil, err
+	}
+	return pool, nil
+}

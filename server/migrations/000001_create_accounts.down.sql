@@ -1,0 +1,2 @@
+DROP TABLE password_tokens, sessions, users, companies;
+DROP FUNCTION notify_session_revoked;
