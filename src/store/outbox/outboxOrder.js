@@ -4,40 +4,41 @@ import {getRemainingDelayMs} from './retrySchedule';
 /**
  * Goes through `items`, oldest first, and returns:
  * - `nextItem`: the first item that can be sent at `now`, or null;
- * - `blockedItemIds`: the items that wait behind a skipped item;
+ * - `blockersByItemId`: for each blocked item, the skipped item it waits for;
  * - `retryDelayMs`: the time until the next retry is due, or null.
  */
 export function planOutbox(items, now) {
-  const blockedSubjectIds = new Set();
-  const blockedItemIds = new Set();
+  const blockersBySubjectId = new Map();
+  const blockersByItemId = new Map();
   const retryDelaysMs = [];
   let nextItem = null;
 
   for (const item of items) {
     const subjectIds = getSubjectIds(item);
     const delayMs = getRemainingDelayMs(item, now);
-    const isBlocked =
+    const blocker =
       item.kind !== 'recordPmuWriteAttempt' &&
-      subjectIds.some(id => blockedSubjectIds.has(id));
+      subjectIds.map(id => blockersBySubjectId.get(id)).find(Boolean);
     const isSkipped =
-      isBlocked || delayMs > 0 || item.status !== ITEM_STATUSES.queued;
+      blocker || delayMs > 0 || item.status !== ITEM_STATUSES.queued;
 
-    if (isBlocked) {
-      blockedItemIds.add(item.id);
+    if (blocker) {
+      blockersByItemId.set(item.id, blocker);
     } else if (delayMs > 0) {
       retryDelaysMs.push(delayMs);
     }
     if (!isSkipped) {
       nextItem ??= item;
     } else if (isUserChange(item)) {
-      subjectIds.forEach(id => blockedSubjectIds.add(id));
-      item.releasedIds?.forEach(id => blockedSubjectIds.add(id));
+      for (const id of [...subjectIds, ...(item.releasedIds ?? [])]) {
+        blockersBySubjectId.set(id, blocker || item);
+      }
     }
   }
 
   const retryDelayMs =
     retryDelaysMs.length > 0 ? Math.min(...retryDelaysMs) : null;
-  return {nextItem, blockedItemIds, retryDelayMs};
+  return {nextItem, blockersByItemId, retryDelayMs};
 }
 
 function getSubjectIds({payload}) {

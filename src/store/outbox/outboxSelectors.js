@@ -26,11 +26,14 @@ export const selectPendingChanges = createSelector([selectOutboxItems], items =>
 export const selectPendingChangeCount = state =>
   selectPendingChanges(state).length;
 
-/** A Set of the ids of items that wait behind an earlier item. */
-export const selectBlockedItemIds = createSelector(
+const selectBlockersByItemId = createSelector(
   [selectOutboxItems],
-  items => planOutbox(items, Date.now()).blockedItemIds,
+  items => planOutbox(items, Date.now()).blockersByItemId,
 );
+
+/** The earlier item that must be sent or discarded before this one, if any. */
+export const selectBlockingItem = (state, itemId) =>
+  selectBlockersByItemId(state).get(itemId);
 
 /** How many other changes are discarded together with `item`. */
 export const selectDependentChangeCount = (state, item) =>

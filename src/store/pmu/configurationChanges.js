@@ -1,5 +1,5 @@
 import {FAILURE_CODES} from '../../constants/failureCodes';
-import {getExpectedDeviceVersion, isPendingDevice} from '../../pmu/versions';
+import {getExpectedDeviceVersion} from '../../pmu/versions';
 import {omitNullValues} from '../../utils/omitNullValues';
 import {toConfigurationValues} from '../../validation/configurationValues';
 import {
@@ -10,10 +10,8 @@ import {
 } from '../drafts/configurationDraftRows';
 import {selectIsBaseCurrent} from '../drafts/draftSelectors';
 import {enqueueOutboxItems} from '../outbox/outboxItems';
-import {
-  selectMaxAttemptedDeviceVersion,
-  selectSiteById,
-} from '../records/recordSelectors';
+import {selectSiteById} from '../records/recordSelectors';
+import {selectIsPendingDevice} from '../sites/syncStateSelectors';
 
 /**
  * New `settings` from a form that was opened on `base`.
@@ -57,15 +55,9 @@ export function createEditChange({base, settings}) {
  */
 export function createPendingChange(base) {
   function findAlreadyAppliedFailure(state) {
-    const isPending = isPendingDevice({
-      configurationId: base.configurationId,
-      confirmedConfiguration: selectConfirmedConfiguration(state, base),
-      maxAttemptedDeviceVersion: selectMaxAttemptedDeviceVersion(
-        state,
-        base.pmuSerial,
-      ),
-    });
-    return isPending ? null : {code: FAILURE_CODES.alreadyApplied};
+    return selectIsPendingDevice(state, base.siteId)
+      ? null
+      : {code: FAILURE_CODES.alreadyApplied};
   }
 
   return {
@@ -84,16 +76,14 @@ export function createPendingChange(base) {
   };
 }
 
-function selectConfirmedConfiguration(state, base) {
-  return selectSiteById(state, base.siteId).confirmedConfiguration;
-}
-
 function describeTarget(base) {
   return {
     siteId: base.siteId,
     serial: base.pmuSerial,
     getExpectedDeviceVersion: state =>
-      getExpectedDeviceVersion(selectConfirmedConfiguration(state, base)),
+      getExpectedDeviceVersion(
+        selectSiteById(state, base.siteId)?.confirmedConfiguration,
+      ),
   };
 }
 

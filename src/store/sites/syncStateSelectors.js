@@ -38,15 +38,7 @@ export const selectSyncStateGetter = createSelector(
       if (failedSiteIds.has(site.id)) {
         return SYNC_STATES.failed;
       }
-      const isAwaitingTap =
-        site.status === 'active' &&
-        isPendingDevice({
-          configurationId: configurations[site.id]?.id,
-          confirmedConfiguration: site.confirmedConfiguration,
-          maxAttemptedDeviceVersion:
-            pmus[site.pmuSerial]?.maxAttemptedDeviceVersion ?? 0,
-        });
-      if (isAwaitingTap) {
+      if (isSitePendingDevice(site, configurations, pmus)) {
         return SYNC_STATES.pendingDevice;
       }
       return pendingSiteIds.has(site.id)
@@ -60,6 +52,14 @@ export function selectSiteSyncState(state, siteId) {
   const site = selectSiteById(state, siteId);
   return site && selectSyncStateGetter(state)(site);
 }
+
+/** Whether the site awaits a tap, even while its badge shows Failed. */
+export const selectIsPendingDevice = (state, siteId) =>
+  isSitePendingDevice(
+    selectSiteById(state, siteId),
+    selectConfigurationsBySiteId(state),
+    selectPmusBySerial(state),
+  );
 
 /** The site's oldest change that is out of retries or was rejected. */
 export const selectSiteFailedChange = (state, siteId) =>
@@ -79,6 +79,18 @@ export function selectConfirmedSettings(state, siteId) {
     ),
   });
   return isConfirmed ? confirmedConfiguration.settings : null;
+}
+
+function isSitePendingDevice(site, configurations, pmus) {
+  return (
+    site?.status === 'active' &&
+    isPendingDevice({
+      configurationId: configurations[site.id]?.id,
+      confirmedConfiguration: site.confirmedConfiguration,
+      maxAttemptedDeviceVersion:
+        pmus[site.pmuSerial]?.maxAttemptedDeviceVersion ?? 0,
+    })
+  );
 }
 
 function hasFailed(item) {
