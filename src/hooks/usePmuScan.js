@@ -5,15 +5,14 @@ import {useDispatch} from 'react-redux';
 import {FAILURE_CODES} from '../constants/failureCodes';
 import {scanPmu} from '../store/pmu/readThunks';
 import useIsForeground from './useIsForeground';
-import useServices from './useServices';
 
 /**
  * Waits for one tap while the screen is focused and the app is in the
  * foreground. `result` is null until the scan ends, and then that of scanPmu.
  *
  * An ended scan does not restart by itself, since on iOS that would reopen the
- * system sheet. It restarts on `restartScan`, when the screen regains the focus
- * and when NFC is switched on.
+ * system sheet. It restarts on `restartScan`, and when the screen regains the
+ * focus.
  *
  * @param {object} options
  * @param {string} [options.expectedSerial] Any other PMU is a failure.
@@ -21,7 +20,6 @@ import useServices from './useServices';
  */
 export default function usePmuScan({expectedSerial, onScanned}) {
   const dispatch = useDispatch();
-  const {nfc} = useServices();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const [result, setResult] = useState(null);
@@ -52,16 +50,6 @@ export default function usePmuScan({expectedSerial, onScanned}) {
 
   // Returned as the clean-up, so that the result is cleared on blur.
   useFocusEffect(useCallback(() => restartScan, [restartScan]));
-
-  useEffect(
-    () =>
-      nfc.subscribeToAvailability(availability => {
-        if (availability === 'enabled') {
-          restartScan();
-        }
-      }),
-    [nfc, restartScan],
-  );
 
   function cancelScan() {
     setResult({failure: {code: FAILURE_CODES.cancelled}});

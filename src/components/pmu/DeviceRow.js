@@ -1,0 +1,42 @@
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../../constants/theme';
+import AppText from '../AppText';
+import IconTile from '../IconTile';
+import PmuStatusChip from '../site/PmuStatusChip';
+
+/** A ListCard row with the serial of `device`, and its reading if it has one. */
+export default function DeviceRow({label, device, tone = 'accent'}) {
+  const {serial, reading} = device;
+  return (
+    <View style={styles.row}>
+      <IconTile icon="hardware-chip-outline" tone={tone} />
+      <View style={styles.text}>
+        <View style={styles.labelRow}>
+          <AppText variant="bodyStrong">{label}</AppText>
+          {reading && <PmuStatusChip status={reading.status} />}
+        </View>
+        <AppText variant="mono" color="textSecondary">
+          {reading?.model ? `${serial} · ${reading.model}` : serial}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: {flex: 1, gap: spacing.xxs},
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});
