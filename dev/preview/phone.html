@@ -10,8 +10,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <div class="status-bar" aria-hidden="true"></div>
-    <div class="home-indicator" aria-hidden="true"></div>
     <script type="module" src="./phone/index.js"></script>
   </body>
 </html>

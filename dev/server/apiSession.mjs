@@ -43,19 +43,30 @@ export async function signIn(server, {email, password}) {
     return sendRequest('POST', '/outbox', item);
   }
 
-  /** Every record of the company, from all pages of the change feed. */
-  async function fetchRecords() {
-    let page = await sendRequest('GET', '/sync');
-    const records = page.changedRecords;
-    while (page.hasMore) {
-      const query = new URLSearchParams({since: page.cursor});
-      page = await sendRequest('GET', `/sync?${query}`);
-      for (const [type, changed] of Object.entries(page.changedRecords)) {
-        records[type].push(...changed);
-      }
-    }
-    return records;
+  async function fetchPages(since) {
+    const query = since ? `?${new URLSearchParams({since})}` : '';
+    const page = await sendRequest('GET', `/sync${query}`);
+    return page.hasMore ? [page, ...(await fetchPages(page.cursor))] : [page];
   }
 
-  return {...user, password, token, sendRequest, postOutboxItem, fetchRecords};
+  /** Every record of the company, in the shape of `changedRecords`. */
+  async function fetchRecords() {
+    const pages = await fetchPages();
+    return Object.fromEntries(
+      Object.keys(pages[0].changedRecords).map(type => [
+        type,
+        pages.flatMap(page => page.changedRecords[type]),
+      ]),
+    );
+  }
+
+  return {
+    ...user,
+    password,
+    token,
+    sendRequest,
+    postOutboxItem,
+    fetchPages,
+    fetchRecords,
+  };
 }

@@ -28,8 +28,8 @@ export async function connectToDatabase(databaseUrl) {
   return client;
 }
 
-async function runMaintenanceQuery(sql, values) {
-  const client = await connectToDatabase(maintenanceUrl);
+export async function runQuery(databaseUrl, sql, values) {
+  const client = await connectToDatabase(databaseUrl);
   try {
     return await client.query(sql, values);
   } finally {
@@ -45,20 +45,23 @@ export function getDatabaseUrl(databaseName) {
 }
 
 export async function createDatabase(databaseName) {
-  await runMaintenanceQuery(
+  await runQuery(
+    maintenanceUrl,
     `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`,
   );
 }
 
 export async function dropDatabase(databaseName) {
-  await runMaintenanceQuery(
+  await runQuery(
+    maintenanceUrl,
     `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`,
   );
 }
 
 /** Resolves with undefined if the database does not exist. */
 export async function fetchDatabaseComment(databaseName) {
-  const {rows} = await runMaintenanceQuery(
+  const {rows} = await runQuery(
+    maintenanceUrl,
     "SELECT shobj_description(oid, 'pg_database') AS comment FROM pg_database WHERE datname = $1",
     [databaseName],
   );
@@ -66,7 +69,8 @@ export async function fetchDatabaseComment(databaseName) {
 }
 
 export async function setDatabaseComment(databaseName, comment) {
-  await runMaintenanceQuery(
+  await runQuery(
+    maintenanceUrl,
     `COMMENT ON DATABASE ${pg.escapeIdentifier(databaseName)} IS ${pg.escapeLiteral(comment)}`,
   );
 }

@@ -88,18 +88,13 @@ export async function createSite(
   return changedRecords.sites.find(({id}) => id === payload.siteId);
 }
 
-/** Merges `settings` into the current ones; resolves with the item's payload. */
-export async function saveConfiguration(
-  user,
-  siteId,
-  {settings, isApplied = true, createdAt},
+/** The payload that merges `settings` into `configuration`. */
+export function buildSavePayload(
+  {site, configuration, deviceVersion = 0},
+  {settings, isApplied = true},
 ) {
-  const {site, configuration, deviceVersion} = await fetchSiteRecords(
-    user,
-    siteId,
-  );
-  const payload = {
-    siteId,
+  return {
+    siteId: site.id,
     pmuSerial: site.pmuSerial,
     fromVersion: configuration.version,
     baseConfigurationId: configuration.id,
@@ -117,6 +112,14 @@ export async function saveConfiguration(
         Math.max(configuration.version, deviceVersion) + 1,
     }),
   };
+}
+
+/** Resolves with the item's payload. */
+export async function saveConfiguration(user, siteId, {createdAt, ...change}) {
+  const payload = buildSavePayload(
+    await fetchSiteRecords(user, siteId),
+    change,
+  );
   await user.postOutboxItem('saveConfiguration', payload, createdAt);
   return payload;
 }

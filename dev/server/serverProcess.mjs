@@ -70,6 +70,7 @@ export function createServerProcess({
       logLines.on('line', onLogLine);
       await waitUntilListening(child, logLines);
     },
+    getPid: () => child.pid,
     stop: () => stopProcess(child),
     kill: () => stopProcess(child, 'SIGKILL'),
   };

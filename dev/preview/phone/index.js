@@ -11,6 +11,7 @@ import {createFakeTransport} from '../../fakes/fakeTransport';
 import {createFakeViews} from '../../fakes/fakeViews';
 import {applyConditions, loadConditions} from './conditions';
 import {createPersistentStorage} from './persistentStorage';
+import SystemBars from './SystemBars';
 
 async function startApp() {
   const apiUrl = new URLSearchParams(window.location.search).get('apiUrl');
@@ -46,6 +47,7 @@ async function startApp() {
     setConditions: changes => applyConditions(fakes, changes),
   };
 
+  AppRegistry.setWrapperComponentProvider(() => SystemBars);
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     initialProps: {services},
