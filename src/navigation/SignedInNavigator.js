@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import FirstDownload from '../components/launch/FirstDownload';
+import useRefusalToast from '../hooks/useRefusalToast';
 import {selectIsLead} from '../store/auth/authSelectors';
 import {selectHasCompletedFirstDownload} from '../store/sync/syncSelectors';
 import accountRoutes from './routes/accountRoutes';
@@ -31,6 +32,7 @@ export default function SignedInNavigator() {
     selectHasCompletedFirstDownload,
   );
   const [isDownloadInBackground, setIsDownloadInBackground] = useState(false);
+  useRefusalToast();
 
   if (!hasCompletedFirstDownload && !isDownloadInBackground) {
     return <FirstDownload onContinue={() => setIsDownloadInBackground(true)} />;
