@@ -1,0 +1,60 @@
+import {useSelector} from 'react-redux';
+
+import useSave from '../../hooks/useSave';
+import {selectDependentChangeCount} from '../../store/outbox/outboxSelectors';
+import {
+  discardOutboxItem,
+  retryOutboxItem,
+} from '../../store/outbox/outboxThunks';
+import {selectSendingItemId} from '../../store/sync/syncSelectors';
+import formatCount from '../../utils/formatCount';
+import Button from '../Button';
+import SaveErrorNotice from '../SaveErrorNotice';
+import ButtonRow from './ButtonRow';
+import {canRetry, hasReachedPmu} from './changeRecovery';
+import DiscardButton from './DiscardButton';
+
+/** Retry and Discard for the outbox item `item`, after any `children` buttons. */
+export default function ChangeActions({item, children}) {
+  const {runSave, isSaving, saveError} = useSave();
+  const isSending = useSelector(
+    state => selectSendingItemId(state) === item.id,
+  );
+  const dependentCount = useSelector(state =>
+    selectDependentChangeCount(state, item),
+  );
+
+  return (
+    <>
+      <SaveErrorNotice error={saveError} />
+      <ButtonRow>
+        {children}
+        {canRetry(item) && (
+          <Button
+            compact
+            variant="outlined"
+            label="Retry"
+            disabled={isSaving || isSending}
+            onPress={() => runSave(retryOutboxItem(item.id))}
+          />
+        )}
+        <DiscardButton
+          label="Discard"
+          title="Discard this change?"
+          body={describeDiscard(dependentCount)}
+          isOnPmu={hasReachedPmu(item)}
+          isSending={isSending}
+          discardThunk={discardOutboxItem(item.id)}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+function describeDiscard(dependentCount) {
+  const dependents =
+    dependentCount > 0
+      ? `, with ${formatCount(dependentCount, 'later change')} built on it`
+      : '';
+  return `It is removed from this phone${dependents}. This can't be undone.`;
+}

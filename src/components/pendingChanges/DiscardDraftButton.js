@@ -1,0 +1,18 @@
+import {useSelector} from 'react-redux';
+
+import {selectSiteConflict} from '../../store/drafts/draftSelectors';
+import {discardConfigurationDraft} from '../../store/drafts/draftThunks';
+import DiscardButton from './DiscardButton';
+
+export default function DiscardDraftButton({siteId}) {
+  const conflict = useSelector(state => selectSiteConflict(state, siteId));
+  return (
+    <DiscardButton
+      label="Discard draft"
+      title="Discard your draft?"
+      body="The site keeps its saved settings. This can't be undone."
+      isOnPmu={conflict?.isOnPmu}
+      discardThunk={discardConfigurationDraft(siteId)}
+    />
+  );
+}
