@@ -26,10 +26,14 @@ func SaveConfiguration(ctx context.Context, tx *company.Tx, action Action, paylo
 		diff:            diffSettings(extractSettings(site.Configuration), &payload.Settings),
 		appliedToDevice: payload.ConfirmedDeviceVersion != nil,
 	})
-	if payload.ConfirmedDeviceVersion != nil {
-		storeConfirmation(tx, payload.SiteID, payload.PmuSerial, action.ID, *payload.ConfirmedDeviceVersion)
-		insertEvent(tx, action, newAppliedEvent(payload.SiteID, toVersion, *payload.ConfirmedDeviceVersion))
+	if payload.ConfirmedDeviceVersion == nil {
+		// The site's row is the same, but its derived sync state is not.
+		tx.Queue(`UPDATE sites SET updated_at = $3 WHERE company_id = $1 AND id = $2`,
+			tx.CompanyID, payload.SiteID, tx.ChangedAt)
+		return nil
 	}
+	storeConfirmation(tx, payload.SiteID, payload.PmuSerial, action.ID, *payload.ConfirmedDeviceVersion)
+	insertEvent(tx, action, newAppliedEvent(payload.SiteID, toVersion, *payload.ConfirmedDeviceVersion))
 	return nil
 }
 
