@@ -6,6 +6,7 @@ import (
 	"net"
 	"net/mail"
 	"net/url"
+	"strings"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 )
@@ -37,6 +38,10 @@ func validateSMTPURL(value string) error {
 	parsed, err := url.Parse(value)
 	if err != nil || parsed.Hostname() == "" || (parsed.Scheme != "smtp" && parsed.Scheme != "smtps") {
 		return errors.New("SMTP_URL must have the form smtp[s]://[user:password@]host[:port]")
+	}
+	// go-mail joins host and port without the brackets that IPv6 needs.
+	if strings.Contains(parsed.Hostname(), ":") {
+		return errors.New("SMTP_URL must have a host name or an IPv4 address")
 	}
 	return nil
 }
