@@ -12,6 +12,8 @@ export default function ScreenList({
 }) {
   return (
     <FlatList
+      // Lets a hardware keyboard scroll rows that are not controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ItemSeparatorComponent={RowSeparator}

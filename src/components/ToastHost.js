@@ -1,7 +1,8 @@
+import {ThemeProvider, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import {spacing} from '../constants/theme';
+import {darkTheme, lightTheme, spacing} from '../constants/theme';
 import ToastMessage from './ToastMessage';
 
 const TOAST_CONFIG = {
@@ -9,14 +10,18 @@ const TOAST_CONFIG = {
     isVisible && <ToastMessage message={text1} tone={props.tone} />,
 };
 
+/** Toasts take the opposite theme, so that they stand out from the screen. */
 export default function ToastHost() {
+  const {dark} = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Toast
-      type="message"
-      config={TOAST_CONFIG}
-      swipeable={false}
-      topOffset={insets.top + spacing.xs}
-    />
+    <ThemeProvider theme={dark ? lightTheme : darkTheme}>
+      <Toast
+        type="message"
+        config={TOAST_CONFIG}
+        swipeable={false}
+        topOffset={insets.top + spacing.xs}
+      />
+    </ThemeProvider>
   );
 }

@@ -1,39 +1,37 @@
 import {StyleSheet, View} from 'react-native';
-import {useTheme} from 'react-native-paper';
 
-import {radii, sizes, spacing} from '../constants/theme';
+import {radii, sizes, spacing, TOAST_SHADOW} from '../constants/theme';
 import {TONE_ICONS} from '../constants/toneIcons';
+import useThemedStyles from '../hooks/useThemedStyles';
 import AppText from './AppText';
 import Icon from './Icon';
 
 export default function ToastMessage({message, tone}) {
-  const {colors} = useTheme();
+  const styles = useThemedStyles(createStyles);
   return (
-    <View
-      role="status"
-      style={[
-        styles.toast,
-        {borderColor: colors[tone], backgroundColor: colors.fills[tone]},
-      ]}>
+    <View role="status" style={styles.toast}>
       <Icon name={TONE_ICONS[tone]} color={tone} />
-      <AppText variant="captionStrong" color={tone} style={styles.message}>
+      <AppText variant="captionStrong" numberOfLines={3} style={styles.message}>
         {message}
       </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  toast: {
-    pointerEvents: 'none',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    // Keeps the toast between the header's back button and its action.
-    marginHorizontal: sizes.touchTarget + spacing.xl,
-    padding: spacing.md,
-    borderWidth: sizes.border,
-    borderRadius: radii.card,
-  },
-  message: {flexShrink: 1},
-});
+const createStyles = colors =>
+  StyleSheet.create({
+    toast: {
+      pointerEvents: 'none',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      // Keeps the toast between the header's back button and its action.
+      marginHorizontal: sizes.touchTarget + spacing.xl,
+      padding: spacing.md,
+      paddingRight: spacing.lg,
+      borderRadius: radii.sheet,
+      backgroundColor: colors.surfaceVariant,
+      boxShadow: TOAST_SHADOW,
+    },
+    message: {flexShrink: 1},
+  });

@@ -4,7 +4,7 @@ const MESSAGES_BY_CODE = {
   invalid_credentials: {title: 'Wrong email or password'},
   unreachable: {
     title: "Can't reach the server",
-    body: 'This needs a connection. Check your signal and try again.',
+    body: 'Check your connection and try again.',
   },
   rate_limited: {
     title: 'Too many attempts',

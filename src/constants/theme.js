@@ -20,6 +20,7 @@ export const sizes = {
 
 export const DISABLED_OPACITY = 0.45;
 export const MAX_FONT_SCALE = 2;
+export const TOAST_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.28)';
 
 // Each name is a font's PostScript name and implies its weight. Adding
 // fontWeight makes Android fall back to the system font.

@@ -6,6 +6,7 @@ import AppText from '../components/AppText';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import EmailField from '../components/form/EmailField';
+import IconTile from '../components/IconTile';
 import Screen from '../components/Screen';
 import useAccountForm from '../hooks/useAccountForm';
 import useAnnouncement from '../hooks/useAnnouncement';
@@ -63,6 +64,7 @@ export default function ResetPasswordScreen({navigation, route}) {
           />
         </>
       }>
+      <IconTile icon="key-outline" tone="accent" size="lg" />
       <AppText color="textSecondary">
         We'll email you a link to choose a new password. Setting it signs you
         out on every phone.

@@ -67,7 +67,7 @@ export default function SignInScreen({navigation}) {
       />
       <View style={styles.inviteHint}>
         <AppText centered variant="caption" color="textSecondary">
-          No account? Ask your lead installer for an invite.
+          No account? Ask your lead for an invite.
         </AppText>
       </View>
     </LaunchLayout>

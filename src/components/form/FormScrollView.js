@@ -48,6 +48,8 @@ export default function FormScrollView({children, ...scrollViewProps}) {
   return (
     <ScrollView
       ref={scrollViewRef}
+      // Lets a hardware keyboard scroll content that has no controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onLayout={handleLayout}

@@ -1,0 +1,54 @@
+import {clickButton} from '../support/accountActions';
+import {expect, test} from '../support/fixtures';
+
+test('Account of a lead', async ({company, phone, page, captureState}) => {
+  await company.createCustomer();
+  await phone.signIn(company.lead);
+  await phone.openTab('Account');
+  await expect(page.getByText('No changes waiting')).toBeVisible();
+  await captureState('account-lead');
+
+  await phone.setConditions({isOnline: false});
+  await clickButton(page, 'Sync now');
+  await captureState('account-pending');
+
+  await clickButton(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureState('account-sign-out-warning');
+
+  await clickButton(page, 'Stay signed in');
+  await phone.setConditions({transportMode: 'hanging'});
+  await phone.setConditions({isOnline: true});
+  await expect(page.getByText('Syncing…')).toBeVisible();
+  await captureState('account-syncing');
+});
+
+test('Account of an installer', async ({
+  company,
+  phone,
+  page,
+  captureState,
+}) => {
+  await phone.signIn(company.installer);
+  await phone.openTab('Account');
+  await expect(page.getByText('No changes waiting')).toBeVisible();
+  await captureState('account-installer');
+
+  await phone.setConditions({transportMode: 'unreachable'});
+  await clickButton(page, 'Sync now');
+  await expect(page.getByText("Can't reach the server")).toBeVisible();
+  await captureState('account-sync-failed');
+});
+
+test('Help', async ({company, phone, page, captureState}) => {
+  await phone.signIn(company.installer);
+  await phone.openTab('Account');
+  await clickButton(page, /^Help/);
+  await expect(page.getByText('Where to hold the phone')).toBeVisible();
+  await captureState('help');
+
+  await page
+    .getByRole('heading', {name: 'Badges'})
+    .evaluate(heading => heading.scrollIntoView());
+  await captureState('help-badges');
+});
