@@ -34,7 +34,12 @@ export async function startPreviewServer({port, apiUrl, pmus}) {
       define: {'import.meta.env.API_URL': JSON.stringify(apiUrl)},
       plugins: [createSimulatedPmusPlugin(pmus)],
       clearScreen: false,
-      server: {host: '127.0.0.1', port, strictPort: true},
+      server: {
+        host: '127.0.0.1',
+        port,
+        strictPort: true,
+        warmup: {clientFiles: ['*.html']},
+      },
     }),
   );
   await server.listen();

@@ -7,12 +7,15 @@ import {createServerProcess} from './serverProcess.mjs';
 
 export const findFreePort = () => getPort({host: '127.0.0.1'});
 
+export const generateDatabaseName = () =>
+  `amptap_test_${randomBytes(8).toString('hex')}`;
+
 /**
  * Starts a server on a free port and an empty database of its own. Without
  * `smtpPort`, its email stays in the queue.
  */
 export async function startTestServer({smtpPort, corsOrigins} = {}) {
-  const databaseName = `amptap_test_${randomBytes(8).toString('hex')}`;
+  const databaseName = generateDatabaseName();
   await createDatabase(databaseName);
   const server = createServerProcess({
     databaseUrl: getDatabaseUrl(databaseName),
