@@ -1,0 +1,86 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {openEditSite} from '../support/openEditSite';
+import {fillField, pressButton} from '../support/userActions';
+import {waitForAcceptedItems} from '../support/waitForAcceptedItems';
+
+async function chooseMeiLin() {
+  await pressButton(/^Change customer/);
+  await fillField('Search customers', 'mei');
+  await pressButton('Mei Lin, Orchard House');
+}
+
+test('reassigns the site to the picked customer', async () => {
+  const {server} = await openEditSite();
+
+  await chooseMeiLin();
+  await pressButton('Save');
+
+  expect(await waitForAcceptedItems(server)).toEqual([
+    {kind: 'updateSite', payload: {siteId: 'site-1', customerId: 'customer-2'}},
+  ]);
+});
+
+test('creates an inline customer only when the site is saved', async () => {
+  const {server} = await openEditSite();
+  await pressButton('New customer');
+  await fillField('Customer name', 'Amina Hassan');
+  await fillField('Billing address', '52 Greenbank Road');
+  expect(server.acceptedItems).toEqual([]);
+
+  await pressButton('Save');
+
+  await waitForAcceptedItems(server, 2);
+  const {customerId} = server.records.sites['site-1'];
+  expect(server.records.customers[customerId].name).toBe('Amina Hassan');
+});
+
+test("shows an inline customer's errors on its own fields", async () => {
+  await openEditSite();
+  await pressButton('New customer');
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText("Enter the customer's name"),
+  ).toBeOnTheScreen();
+});
+
+test('keeps a half-typed customer over Cancel', async () => {
+  await openEditSite();
+  await pressButton('New customer');
+  await fillField('Customer name', 'Amina');
+
+  await pressButton('Cancel new customer');
+  await pressButton('New customer');
+
+  expect(screen.getByLabelText('Customer name')).toHaveDisplayValue('Amina');
+});
+
+test('chooses the existing customer in place of a duplicate', async () => {
+  await openEditSite();
+  await pressButton('New customer');
+  await fillField('Customer name', 'Lin Mei');
+
+  await pressButton('Use this customer');
+
+  expect(
+    screen.getByRole('button', {name: 'Change customer, Mei Lin'}),
+  ).toBeOnTheScreen();
+});
+
+test('asks for another customer when a teammate deletes the chosen one', async () => {
+  const {server} = await openEditSite();
+  await chooseMeiLin();
+
+  await act(async () =>
+    server.acceptItem({
+      kind: 'deleteCustomer',
+      payload: {customerId: 'customer-2'},
+    }),
+  );
+
+  expect(
+    await screen.findByText('Mei Lin was deleted. Choose another customer.'),
+  ).toBeOnTheScreen();
+});

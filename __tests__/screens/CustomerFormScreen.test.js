@@ -1,0 +1,195 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {createCustomer} from '../../src/store/customers/customerThunks';
+import {buildApiError} from '../support/createFakeApi';
+import {buildCustomerItem} from '../support/recordBuilders';
+import {rejectChange} from '../support/rejectChange';
+import {navigateTo, renderApp} from '../support/renderApp';
+import {fillField, pressButton} from '../support/userActions';
+import {waitForAcceptedItems} from '../support/waitForAcceptedItems';
+
+const ITEMS = [
+  buildCustomerItem({phone: '07700 900123', email: 'priya@raman.example'}),
+];
+
+async function openForm(params) {
+  const phone = await renderApp({items: ITEMS});
+  await navigateTo('CustomerForm', params);
+  return phone;
+}
+
+describe('a new customer', () => {
+  async function saveMeiLin() {
+    await fillField('Customer name', ' Mei Lin ');
+    await fillField('Billing address', 'Orchard House');
+    await pressButton('Save');
+  }
+
+  test('is sent without its empty fields', async () => {
+    const {server} = await openForm();
+
+    await saveMeiLin();
+
+    expect(await waitForAcceptedItems(server)).toEqual([
+      {
+        kind: 'createCustomer',
+        payload: {
+          customerId: expect.any(String),
+          name: 'Mei Lin',
+          address: 'Orchard House',
+        },
+      },
+    ]);
+  });
+
+  test('opens after saving', async () => {
+    await openForm();
+
+    await saveMeiLin();
+
+    expect(
+      await screen.findByRole('heading', {name: 'Mei Lin'}),
+    ).toBeOnTheScreen();
+  });
+
+  test('needs a name and a billing address', async () => {
+    await openForm();
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText("Enter the customer's name"),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Enter the billing address')).toBeOnTheScreen();
+  });
+
+  test('stays in the form when storage fails', async () => {
+    const {services} = await openForm();
+    services.storage.setWritesFailing(true);
+
+    await saveMeiLin();
+
+    expect(
+      await screen.findByText("Couldn't save on this phone"),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Billing address')).toHaveDisplayValue(
+      'Orchard House',
+    );
+  });
+
+  test.each([
+    ['Customer name', 'Mrs RAMAN, Priya', /has a matching name/],
+    ['Phone', '+44 7700 900123', /has the same phone number/],
+    ['Email', 'Priya@Raman.example ', /has the same email/],
+  ])(
+    'is pointed out as a duplicate by its %s',
+    async (label, text, expectedText) => {
+      await openForm();
+
+      await fillField(label, text);
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  test('is no duplicate of a customer with the same surname', async () => {
+    await openForm();
+
+    await fillField('Customer name', 'Anil Raman');
+
+    expect(screen.queryByText('Already a customer?')).not.toBeOnTheScreen();
+  });
+
+  test('gives way to the existing customer on request', async () => {
+    await openForm();
+    await fillField('Customer name', 'priya raman');
+
+    await pressButton('Use this customer');
+
+    expect(
+      await screen.findByRole('heading', {name: 'Priya Raman'}),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('an edited customer', () => {
+  const customerId = 'customer-1';
+
+  test("does not overwrite a teammate's change to another field", async () => {
+    const {server} = await openForm({customerId});
+    await act(async () =>
+      server.acceptItem({
+        kind: 'updateCustomer',
+        payload: {customerId, notes: 'Side gate'},
+      }),
+    );
+
+    await fillField('Phone', '');
+    await pressButton('Save');
+
+    expect(await waitForAcceptedItems(server)).toEqual([
+      {kind: 'updateCustomer', payload: {customerId, phone: null}},
+    ]);
+  });
+
+  test('is not left without a question', async () => {
+    await openForm({customerId});
+    await fillField('Notes', 'Side gate');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('can be saved as new after a teammate deleted it', async () => {
+    const {server} = await openForm({customerId});
+    await act(async () =>
+      server.acceptItem({kind: 'deleteCustomer', payload: {customerId}}),
+    );
+
+    await pressButton('Save as new customer');
+
+    expect(await waitForAcceptedItems(server)).toMatchObject([
+      {
+        kind: 'createCustomer',
+        payload: {name: 'Priya Raman', phone: '07700 900123'},
+      },
+    ]);
+  });
+});
+
+describe('a rejected customer', () => {
+  async function openRejectedCustomer() {
+    const {server} = await renderApp();
+    const item = await rejectChange(
+      server,
+      createCustomer({name: 'Mei Lin', address: 'Orchard House', phone: '101'}),
+      buildApiError('validation_failed', 422, {phone: 'is not a phone number'}),
+    );
+    await navigateTo('CustomerForm', {outboxItemId: item.id});
+    return {server, item};
+  }
+
+  test("shows the server's reason and field error", async () => {
+    await openRejectedCustomer();
+
+    expect(
+      screen.getByText('Some details were not accepted'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Is not a phone number')).toBeOnTheScreen();
+  });
+
+  test('is corrected without retyping', async () => {
+    const {server, item} = await openRejectedCustomer();
+
+    await fillField('Phone', '07700 900781');
+    await pressButton('Save');
+
+    expect(await waitForAcceptedItems(server)).toEqual([
+      {
+        kind: 'createCustomer',
+        payload: {...item.payload, phone: '07700 900781'},
+      },
+    ]);
+  });
+});
