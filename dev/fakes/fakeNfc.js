@@ -53,19 +53,26 @@ export function createFakeNfc() {
     setPrompt(prompt);
     try {
       return await new Promise((resolve, reject) => {
-        const fail = code => reject(new NfcError(code));
-        const onTap = tap =>
-          runCallback(tap, describeError, onTag).then(resolve, reject);
-        const session = {fail, onTap, tap: null};
-        signal?.addEventListener('abort', () => {
-          session.tap?.disconnect();
-          fail(NFC_ERROR_CODES.cancelled);
-        });
+        const session = {
+          tap: null,
+          onTap: tap =>
+            runCallback(tap, describeError, onTag).then(resolve, reject),
+          fail(code) {
+            if (session.tap) {
+              session.tap.disconnect(code);
+            } else {
+              reject(new NfcError(code));
+            }
+          },
+        };
+        signal?.addEventListener('abort', () =>
+          session.fail(NFC_ERROR_CODES.cancelled),
+        );
         openSession = session;
         deliverNextTap();
       });
     } finally {
-      openSession.tap?.disconnect();
+      openSession.tap?.disconnect(NFC_ERROR_CODES.cancelled);
       openSession = null;
     }
   }

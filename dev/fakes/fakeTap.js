@@ -87,8 +87,9 @@ export function createFakeTap(tag, {leavesAt, pausesAt} = {}) {
       }
       return {id: tag.id, readRecords, getStatus, writeMessage};
     },
-    disconnect() {
-      disconnectionCode = NFC_ERROR_CODES.cancelled;
+    disconnect(code) {
+      disconnectionCode = code;
+      endPause?.();
     },
     isPaused: () => endPause !== null,
     resume() {

@@ -72,6 +72,17 @@ test('rejects a waiting session when NFC is switched off', async () => {
   expect((await outcome).error.code).toBe('disabled');
 });
 
+test('leaves the outcome to the callback when NFC is switched off during a tap', async () => {
+  const {nativeNfc, tapTag} = setUpNfcService();
+
+  const outcome = await tapTag(createFakePmu(), tag => {
+    nativeNfc.setEnabled(false);
+    return tag.readRecords().catch(error => `unconfirmed: ${error.code}`);
+  });
+
+  expect(outcome).toEqual({result: 'unconfirmed: disabled'});
+});
+
 test('reports NFC being switched off and on', async () => {
   const {nativeNfc, nfc} = setUpNfcService();
   const listener = jest.fn();

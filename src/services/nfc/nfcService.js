@@ -13,8 +13,8 @@ export function createNfcService() {
     const result = session.run(readerIdle, onTag);
 
     const cancelSession = () => session.interrupt(NFC_ERROR_CODES.cancelled);
-    signal.addEventListener('abort', cancelSession);
-    if (signal.aborted) {
+    signal?.addEventListener('abort', cancelSession);
+    if (signal?.aborted) {
       cancelSession();
     }
     const unsubscribe = subscribeToAvailability(availability => {

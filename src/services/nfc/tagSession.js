@@ -51,7 +51,7 @@ export function createTagSession(reader, {prompt, describeError}) {
     rejectInterruption = reject;
   });
 
-  /** Rejects the session, and every current or later tag call, with `code`. */
+  /** Rejects the current reader call, and every later one, with `code`. */
   function interrupt(code) {
     endError ??= new NfcError(code);
     rejectInterruption(endError);
@@ -95,12 +95,14 @@ export function createTagSession(reader, {prompt, describeError}) {
     return createNdefTag(tagInfo.id, callReader);
   }
 
-  /** Waits for `readerIdle`, then for a tag, and returns `onTag`'s result. */
-  function run(readerIdle, onTag) {
-    return Promise.race([
-      readerIdle.then(connectTag).then(onTag),
-      interruption,
-    ]);
+  /**
+   * Waits for `readerIdle`, then for a tag, and returns `onTag`'s result. Once
+   * `onTag` runs, an interruption reaches it through its tag calls, because only
+   * it knows whether a write has started.
+   */
+  async function run(readerIdle, onTag) {
+    const tag = await Promise.race([readerIdle.then(connectTag), interruption]);
+    return onTag(tag);
   }
 
   /** Frees the reader. `error` is the reason that `run` rejected, if it did. */
