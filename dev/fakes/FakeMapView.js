@@ -2,37 +2,27 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Ellipse, Path, Rect} from 'react-native-svg';
 
+import {darkTheme, lightTheme} from '../../src/constants/theme';
 import {projectPins} from './projectPins';
-
-const LIGHT_COLORS = {
-  land: '#ECE8E3',
-  road: '#FFFFFF',
-  park: '#E1F4E8',
-  water: '#E3EDFD',
-};
-const DARK_COLORS = {
-  land: '#2E2A26',
-  road: '#211E1B',
-  park: '#16301F',
-  water: '#172742',
-};
 
 const PARK_PATH = 'M232 -10H370V74L256 84Z';
 const ROADS_PATH =
   'M-10 88L370 124M-10 48L132 78M114 -10L154 230M222 -10L274 230M150 170L370 180';
 
+// Pins look the same in both themes, as the images of the real map do.
+const {brand, onBrand, surface} = lightTheme.colors;
 const PIN_WIDTH = 32;
 const PIN_HEIGHT = 42;
 const PIN_PATH = 'M16 41C11 34 1 25 1 16a15 15 0 0 1 30 0c0 9-10 18-15 25Z';
 const PIN_APPEARANCES = {
   site: {
-    color: '#F98A3C',
-    symbolColor: '#1C1917',
+    color: brand,
+    symbolColor: onBrand,
     symbolPath: 'M18 7l-7.5 10.5h4.5L14 25l7.5-10.5H17Z',
   },
   customer: {
-    color: '#1C1917',
-    symbolColor: '#FFFFFF',
+    color: onBrand,
+    symbolColor: surface,
     symbolPath:
       'M16 8.5a3.5 3.5 0 0 1 0 7a3.5 3.5 0 0 1 0-7ZM9.5 23a6.5 6 0 0 1 13 0Z',
   },
@@ -43,7 +33,7 @@ function Pin({kind, x, y}) {
   return (
     <View testID={`map-pin-${kind}`} style={[styles.pin, {left: x, top: y}]}>
       <Svg width={PIN_WIDTH} height={PIN_HEIGHT}>
-        <Path d={PIN_PATH} fill={color} stroke="#FFFFFF" strokeWidth={1.5} />
+        <Path d={PIN_PATH} fill={color} stroke={surface} strokeWidth={1.5} />
         <Path d={symbolPath} fill={symbolColor} />
       </Svg>
     </View>
@@ -53,7 +43,7 @@ function Pin({kind, x, y}) {
 /** A schematic map. The streets are decoration; the pins' layout is to scale. */
 export default function FakeMapView({pins, isDark}) {
   const [size, setSize] = useState({width: 0, height: 0});
-  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const {colors} = isDark ? darkTheme : lightTheme;
 
   return (
     <View
@@ -66,10 +56,15 @@ export default function FakeMapView({pins, isDark}) {
         viewBox="0 0 360 220"
         preserveAspectRatio="xMidYMid slice"
         style={StyleSheet.absoluteFill}>
-        <Rect width={360} height={220} fill={colors.land} />
-        <Path d={PARK_PATH} fill={colors.park} />
-        <Ellipse cx={14} cy={212} rx={86} ry={64} fill={colors.water} />
-        <Path d={ROADS_PATH} fill="none" stroke={colors.road} strokeWidth={8} />
+        <Rect width={360} height={220} fill={colors.surfaceVariant} />
+        <Path d={PARK_PATH} fill={colors.fills.success} />
+        <Ellipse cx={14} cy={212} rx={86} ry={64} fill={colors.fills.info} />
+        <Path
+          d={ROADS_PATH}
+          fill="none"
+          stroke={colors.surface}
+          strokeWidth={8}
+        />
       </Svg>
       {projectPins(pins, size).map(({id, kind, x, y}) => (
         <Pin key={id} kind={kind} x={x} y={y} />

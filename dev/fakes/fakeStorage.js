@@ -28,8 +28,11 @@ export function createFakeStorage({initialEntries = {}} = {}) {
   const values = new Map(Object.entries(initialEntries));
   let areReadsFailing = false;
   let areWritesFailing = false;
+  let readPause;
+  let endReadPause;
 
-  function assertReadable() {
+  async function waitUntilReadable() {
+    await readPause;
     if (areReadsFailing) {
       throw new Error('Simulated storage read failure');
     }
@@ -43,11 +46,11 @@ export function createFakeStorage({initialEntries = {}} = {}) {
 
   return {
     async getAllKeys() {
-      assertReadable();
+      await waitUntilReadable();
       return [...values.keys()];
     },
     async getMany(keys) {
-      assertReadable();
+      await waitUntilReadable();
       assertKeyCount(keys);
       return Object.fromEntries(
         keys.map(key => [key, values.get(key) ?? null]),
@@ -67,6 +70,12 @@ export function createFakeStorage({initialEntries = {}} = {}) {
     },
 
     getEntries: () => Object.fromEntries(values),
+    pauseReads() {
+      readPause = new Promise(resolve => {
+        endReadPause = resolve;
+      });
+    },
+    resumeReads: () => endReadPause(),
     setReadsFailing(isFailing) {
       areReadsFailing = isFailing;
     },
