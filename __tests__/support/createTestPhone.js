@@ -64,6 +64,11 @@ export function createTestPhone(services) {
     return createEditChange({base, settings});
   }
 
+  async function setUpPmu(pmu, setupFields) {
+    const {device} = await scanTag(pmu);
+    return writeChange(buildSetup(device, setupFields), pmu);
+  }
+
   return {
     ...services,
     get nfc() {
@@ -77,6 +82,7 @@ export function createTestPhone(services) {
     scanTag,
     writeChange,
     buildEdit,
+    setUpPmu,
     applyLive: (siteId, changedSettings, tag, options) =>
       writeChange(buildEdit(siteId, changedSettings), tag, options),
     applyPending: (siteId, tag, options) =>

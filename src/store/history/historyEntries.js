@@ -15,23 +15,29 @@ import {diffSettings} from '../../pmu/settings';
 
 /** Returns a HistoryEntry for each action, newest first. */
 export function buildHistoryEntries(history, outboxItems, userId) {
-  const entriesById = new Map();
-  for (const event of history.events) {
-    entriesById.set(event.id, event);
-  }
-  for (const change of history.configChanges) {
-    entriesById.set(change.id, mergeChange(change, entriesById.get(change.id)));
-  }
+  const entries = listSyncedEntries(history);
   for (const item of outboxItems) {
     const details = describeOutboxItem(item);
-    if (details && !entriesById.has(item.id)) {
+    if (details && !entries.some(entry => entry.id === item.id)) {
       const {id, createdAt: at, status: outboxStatus} = item;
-      entriesById.set(id, {id, at, userId, outboxStatus, ...details});
+      entries.push({id, at, userId, outboxStatus, ...details});
     }
   }
-  return [...entriesById.values()]
-    .reverse()
-    .sort((first, second) => Date.parse(second.at) - Date.parse(first.at));
+  // The sort is stable, so entries with equal times keep their order of arrival.
+  return entries
+    .sort((first, second) => Date.parse(first.at) - Date.parse(second.at))
+    .reverse();
+}
+
+/** Returns the server's entries in the order in which it accepted them. */
+function listSyncedEntries({configChanges, events}) {
+  const entriesById = new Map(events.map(event => [event.id, event]));
+  for (const change of configChanges) {
+    entriesById.set(change.id, mergeChange(change, entriesById.get(change.id)));
+  }
+  return [...entriesById.values()].sort((first, second) =>
+    first.updatedAt < second.updatedAt ? -1 : 1,
+  );
 }
 
 /** A ConfigChange and the Event of the same action share their id. */
@@ -41,6 +47,7 @@ function mergeChange(change, event) {
     id: change.id,
     type: event?.type === 'created' ? 'created' : 'configChanged',
     at: change.createdAt,
+    updatedAt: change.updatedAt,
     userId: change.userId,
     version: change.toVersion,
     diff: change.diff,
