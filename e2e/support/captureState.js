@@ -38,6 +38,11 @@ async function waitForStableDom() {
   ) {
     await new Promise(requestAnimationFrame);
     stableFrameCount += 1;
+    // Paper fades backgrounds, so a new theme starts with the old one's colours.
+    document
+      .getAnimations()
+      .filter(animation => animation instanceof CSSTransition)
+      .forEach(transition => transition.finish());
   }
   observer.disconnect();
 }
