@@ -2,14 +2,21 @@ import {clickButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
 
 test('Account of a lead', async ({company, phone, page, captureState}) => {
-  await company.createCustomer();
   await phone.signIn(company.lead);
   await phone.openTab('Account');
   await expect(page.getByText('No changes waiting')).toBeVisible();
   await captureState('account-lead');
 
   await phone.setConditions({isOnline: false});
-  await clickButton(page, 'Sync now');
+  await phone.openTab('Customers');
+  await clickButton(page, 'Add customer');
+  await page.getByLabel('Customer name').fill('Mei Lin');
+  await page.getByLabel('Billing address').fill('3 Orchard Row, Bath');
+  await clickButton(page, 'Save');
+  await expect(page.getByLabel('Customer name')).toBeHidden();
+  await phone.restartApp();
+  await phone.openTab('Account');
+  await expect(page.getByText('1 change waiting to sync')).toBeVisible();
   await captureState('account-pending');
 
   await clickButton(page, 'Sign out');

@@ -50,7 +50,7 @@ export default function BottomSheet({
           ]}>
           {Boolean(title) && (
             <View style={styles.header}>
-              <AppText role="heading" variant="title" style={styles.fill}>
+              <AppText role="heading" variant="title" style={styles.title}>
                 {title}
               </AppText>
               {dismissable && (
@@ -96,6 +96,7 @@ const createStyles = colors =>
       paddingLeft: spacing.lg,
       paddingRight: spacing.xs,
     },
+    title: {flex: 1, paddingVertical: spacing.sm},
     content: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm},
     footer: {
       gap: spacing.sm,

@@ -8,6 +8,7 @@ import Icon from './Icon';
 export default function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   titleColor,
   left,
   badge,
@@ -26,7 +27,10 @@ export default function ListRow({
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" color="textSecondary">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={subtitleLineCount}>
               {subtitle}
             </AppText>
           )}

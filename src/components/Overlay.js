@@ -3,7 +3,7 @@ import {
   useIsFocused,
   useNavigation,
 } from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useContext, useLayoutEffect, useState} from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -15,6 +15,7 @@ import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {spacing} from '../constants/theme';
+import {RegisterOverlayContext} from './OverlayHost';
 
 const FADE_IN = {animationName: {from: {opacity: 0}}, animationDuration: 150};
 
@@ -27,14 +28,20 @@ const FADE_IN = {animationName: {from: {opacity: 0}}, animationDuration: 150};
  */
 export default function Overlay({label, children}) {
   const navigation = useNavigation();
+  const registerOverlay = useContext(RegisterOverlayContext);
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   const {height: windowHeight} = useWindowDimensions();
   const [height, setHeight] = useState(windowHeight);
 
-  // An open keyboard would keep typing into a field behind the overlay.
-  useEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => {
+    if (isFocused) {
+      // An open keyboard would keep typing into a field behind the overlay.
+      Keyboard.dismiss();
+      return registerOverlay();
+    }
+  }, [isFocused, registerOverlay]);
 
   if (!isFocused) {
     return null;

@@ -1,9 +1,10 @@
 import {NavigationContainer} from '@react-navigation/native';
-import {Portal, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 
 import Splash from '../components/launch/Splash';
 import StorageFailure from '../components/launch/StorageFailure';
+import OverlayHost from '../components/OverlayHost';
 import {selectAuthStatus} from '../store/auth/authSelectors';
 import {AUTH_STATUSES} from '../store/auth/authSlice';
 import {selectHasCrashed} from '../store/rootReducer';
@@ -30,9 +31,9 @@ export default function RootNavigator() {
   const Content = COMPONENTS_BY_AUTH_STATUS[authStatus];
   return (
     <NavigationContainer key={authStatus} theme={theme.navigation}>
-      <Portal.Host>
+      <OverlayHost>
         <Content />
-      </Portal.Host>
+      </OverlayHost>
     </NavigationContainer>
   );
 }

@@ -3,7 +3,6 @@ import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import ForcedDarkTheme from '../components/ForcedDarkTheme';
-import Screen from '../components/Screen';
 import {darkTheme} from '../constants/theme';
 import createTabOptions from './createTabOptions';
 import accountRoutes from './routes/accountRoutes';
@@ -12,10 +11,6 @@ import setupRoutes from './routes/setupRoutes';
 import siteRoutes from './routes/siteRoutes';
 
 const Tab = createBottomTabNavigator();
-
-function EmptyTab({route}) {
-  return <Screen largeTitle={route.name} />;
-}
 
 function renderDarkLayout({children}) {
   return <ForcedDarkTheme>{children}</ForcedDarkTheme>;
@@ -29,23 +24,23 @@ export default function TabNavigator() {
     <Tab.Navigator backBehavior="history">
       <Tab.Screen
         name="Installations"
-        component={siteRoutes.tabScreens.Installations ?? EmptyTab}
+        component={siteRoutes.tabScreens.Installations}
         options={createTabOptions('home', colors, insets)}
       />
       <Tab.Screen
         name="Scan"
-        component={setupRoutes.tabScreens.Scan ?? EmptyTab}
+        component={setupRoutes.tabScreens.Scan}
         layout={renderDarkLayout}
         options={createTabOptions('radio', darkTheme.colors, insets)}
       />
       <Tab.Screen
         name="Customers"
-        component={customerRoutes.tabScreens.Customers ?? EmptyTab}
+        component={customerRoutes.tabScreens.Customers}
         options={createTabOptions('people', colors, insets)}
       />
       <Tab.Screen
         name="Account"
-        component={accountRoutes.tabScreens.Account ?? EmptyTab}
+        component={accountRoutes.tabScreens.Account}
         options={createTabOptions('person-circle', colors, insets)}
       />
     </Tab.Navigator>
