@@ -8,6 +8,8 @@ const DEFAULT_CONDITIONS = {
   locationStatus: 'located',
   locationDelayMs: 0,
   hasMapToken: true,
+  isReleaseBuild: false,
+  areStorageReadsHanging: false,
   areStorageReadsFailing: false,
   areStorageWritesFailing: false,
 };
@@ -28,6 +30,9 @@ export function applyConditions(fakes, changes) {
     locationStatus: fakes.location.setStatus,
     locationDelayMs: fakes.location.setDelayMs,
     hasMapToken: isConfigured => Object.assign(fakes.map, {isConfigured}),
+    isReleaseBuild: isReleaseBuild =>
+      Object.assign(fakes.appConfig, {isReleaseBuild}),
+    areStorageReadsHanging: fakes.storage.setReadsHanging,
     areStorageReadsFailing: fakes.storage.setReadsFailing,
     areStorageWritesFailing: fakes.storage.setWritesFailing,
   };

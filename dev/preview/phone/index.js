@@ -34,7 +34,7 @@ async function startApp() {
       WebSocket: transport.WebSocket,
     }),
   };
-  const fakes = {...fakeServices, transport};
+  const fakes = {...services, transport};
   applyConditions(fakes, loadConditions());
 
   // A phone has its fonts before the first layout.

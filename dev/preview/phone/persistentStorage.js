@@ -7,9 +7,12 @@ export async function createPersistentStorage() {
   const storage = createFakeStorage({
     initialEntries: Object.fromEntries(await entries()),
   });
+  let areReadsHanging = false;
 
   return {
     ...storage,
+    getMany: keys =>
+      areReadsHanging ? new Promise(() => {}) : storage.getMany(keys),
     async setMany(valuesByKey) {
       await storage.setMany(valuesByKey);
       await setMany(Object.entries(valuesByKey));
@@ -17,6 +20,11 @@ export async function createPersistentStorage() {
     async removeMany(keys) {
       await storage.removeMany(keys);
       await delMany(keys);
+    },
+
+    /** Keeps the app on its splash screen. */
+    setReadsHanging(isHanging) {
+      areReadsHanging = isHanging;
     },
   };
 }
