@@ -1,15 +1,10 @@
-import {
-  getField,
-  getRow,
-  openCustomer,
-  openEditSite,
-  pressButton,
-} from './support/customerSteps';
+import {getRow, openCustomer, openEditSite} from './support/customerSteps';
 import {expect, test} from './support/fixtures';
+import {clickButton, getField} from './support/setupSteps';
 
 async function deleteOpenCustomer(page) {
-  await pressButton(page, 'Delete customer');
-  await pressButton(page.getByRole('dialog'), 'Delete');
+  await clickButton(page, 'Delete customer');
+  await clickButton(page.getByRole('dialog'), 'Delete');
 }
 
 test('refuses to delete a customer with an active site', async ({
@@ -21,7 +16,7 @@ test('refuses to delete a customer with an active site', async ({
   await phone.signIn(company.installer);
   await openCustomer(phone, 'Priya Raman');
 
-  await pressButton(page, 'Delete customer');
+  await clickButton(page, 'Delete customer');
 
   await expect(
     page.getByRole('heading', {name: 'Reassign or decommission sites first'}),
@@ -43,9 +38,9 @@ test('deletes a customer after its site is reassigned', async ({
   await openEditSite(page, 'Alder Lane garage');
   await getRow(page, 'Change customer').click();
   await getRow(page.getByRole('dialog'), 'Mei Lin').click();
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await getRow(page, 'Mei Lin').waitFor();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await deleteOpenCustomer(page);
 
   await expect(page.getByText('1 customer', {exact: true})).toBeVisible();
@@ -101,12 +96,12 @@ test('syncs a customer added offline with pasted contact details', async ({
   await phone.setConditions({isOnline: false});
   await phone.openTab('Customers');
 
-  await pressButton(page, 'Add customer');
+  await clickButton(page, 'Add customer');
   await getField(page, 'Customer name').fill("<b>O'Neil & Sons</b>");
   await getField(page, 'Phone').fill('\u202a+44\u00a07700\u2011900123\u202c');
   await getField(page, 'Billing address').fill('8 Feeder Road, Bristol');
   await getField(page, 'Notes').fill('Side gate\nRing first');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await page.getByRole('heading', {name: "<b>O'Neil & Sons</b>"}).waitFor();
   await phone.setConditions({isOnline: true});
 

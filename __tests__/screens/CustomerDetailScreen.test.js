@@ -8,8 +8,8 @@ import {
 import {buildApiError} from '../support/createFakeApi';
 import {buildCustomerItem, buildSiteItem} from '../support/recordBuilders';
 import {navigateTo, renderApp} from '../support/renderApp';
-import {waitForAcceptedItems} from '../support/waitForAcceptedItems';
 import {pressButton} from '../support/userActions';
+import {waitForAcceptedItems} from '../support/waitForAcceptedItems';
 
 const CUSTOMER_ITEM = buildCustomerItem({
   phone: '07700 900123',

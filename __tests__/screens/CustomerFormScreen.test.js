@@ -176,7 +176,9 @@ describe('a rejected customer', () => {
     expect(
       screen.getByText('Some details were not accepted'),
     ).toBeOnTheScreen();
-    expect(screen.getByText('Is not a phone number')).toBeOnTheScreen();
+    expect(
+      screen.getByHintText('Not accepted. Correct it and save again.'),
+    ).toHaveAccessibleName('Phone');
   });
 
   test('is corrected without retyping', async () => {

@@ -1,10 +1,6 @@
-import {
-  getField,
-  getRow,
-  openCustomer,
-  pressButton,
-} from '../support/customerSteps';
+import {getRow, openCustomer} from '../support/customerSteps';
 import {expect, test} from '../support/fixtures';
+import {clickButton, getField} from '../support/setupSteps';
 
 const LANDLORD_NAME = 'Redcliffe Wharf Residents’ Management Company Limited';
 
@@ -16,7 +12,7 @@ test('Customers before there are any', async ({
 }) => {
   await page.route('**/sync*', () => {});
   await phone.submitSignIn(company.lead);
-  await pressButton(page, 'Continue while it downloads');
+  await clickButton(page, 'Continue while it downloads');
   await phone.openTab('Customers');
   await expect(
     page.getByRole('progressbar', {name: 'Loading customers'}),
@@ -47,16 +43,16 @@ test.describe('on the demo firm', () => {
     await expect(page.getByText('No matching customers')).toBeVisible();
     await captureState('customers-no-match');
 
-    await pressButton(page, 'Clear search');
+    await clickButton(page, 'Clear search');
     await phone.setConditions({isOnline: false});
     await getRow(page, 'Harbour Foods Ltd').click();
-    await pressButton(page, 'Edit customer');
+    await clickButton(page, 'Edit customer');
     await getField(page, 'Phone').fill('0117 496 0143');
-    await pressButton(page, 'Save');
+    await clickButton(page, 'Save');
     await expect(page.getByText('Map unavailable offline')).toBeVisible();
     await captureState('customer-detail-offline');
 
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
     await expect(getRow(page, 'Harbour Foods Ltd')).toContainText('Pending');
     await captureState('customers-offline');
   });
@@ -68,17 +64,17 @@ test.describe('on the demo firm', () => {
     ).toBeVisible();
     await captureState('customer-detail');
 
-    await pressButton(page, 'Delete customer');
+    await clickButton(page, 'Delete customer');
     await expect(page.getByRole('dialog')).toContainText('Reassign');
     await captureState('customer-delete-refused');
 
-    await pressButton(page, 'Close');
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Close');
+    await clickButton(page, 'Back');
     await getRow(page, 'Piotr Kowalski').click();
     await expect(page.getByText('No sites yet')).toBeVisible();
     await captureState('customer-detail-no-sites');
 
-    await pressButton(page, 'Delete customer');
+    await clickButton(page, 'Delete customer');
     await expect(page.getByRole('dialog')).toContainText(
       'Delete this customer?',
     );
@@ -97,20 +93,20 @@ test.describe('on the demo firm', () => {
       .evaluate(heading => heading.scrollIntoView());
     await captureState('customer-detail-many-sites');
 
-    await pressButton(page, 'Delete customer');
+    await clickButton(page, 'Delete customer');
     await expect(page.getByRole('dialog')).toContainText('Reassign');
     await captureState('customer-delete-refused-many-sites');
   });
 
   test('Customer form', async ({phone, page, captureState}) => {
     await phone.openTab('Customers');
-    await pressButton(page, 'Add customer');
+    await clickButton(page, 'Add customer');
     await expect(getField(page, 'Customer name')).toBeVisible();
     await captureState('customer-form-new');
 
     await getField(page, 'Phone').fill('ask reception');
     await getField(page, 'Email').fill('tomas@ortega');
-    await pressButton(page, 'Save');
+    await clickButton(page, 'Save');
     await expect(page.getByText('Enter the billing address')).toBeVisible();
     await captureState('customer-form-errors');
 
@@ -118,10 +114,10 @@ test.describe('on the demo firm', () => {
     await expect(page.getByText('Already a customer?')).toBeVisible();
     await captureState('customer-form-duplicate');
 
-    await pressButton(page, 'Back');
-    await pressButton(page, 'Discard');
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Discard');
     await getRow(page, LANDLORD_NAME).click();
-    await pressButton(page, 'Edit customer');
+    await clickButton(page, 'Edit customer');
     await expect(getField(page, 'Customer name')).toHaveValue(LANDLORD_NAME);
     await captureState('customer-form-edit');
   });
@@ -143,13 +139,13 @@ test('Customer changed on the server', async ({
     });
   });
   await openCustomer(phone, 'Priya Raman');
-  await pressButton(page, 'Edit customer');
+  await clickButton(page, 'Edit customer');
   await getField(page, 'Phone').fill('07700 900124');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page.getByText('Some details were not accepted')).toBeVisible();
   await captureState('customer-detail-failed');
 
-  await pressButton(page, 'Edit customer');
+  await clickButton(page, 'Edit customer');
   await expect(getField(page, 'Phone')).toHaveValue('07700 900124');
   await captureState('customer-form-rejected');
 
@@ -157,7 +153,7 @@ test('Customer changed on the server', async ({
   await expect(page.getByText('Deleted by another installer')).toBeVisible();
   await captureState('customer-form-deleted');
 
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await expect(
     page.getByRole('heading', {name: 'Priya Raman was deleted'}),
   ).toBeVisible();

@@ -1,6 +1,7 @@
 import {createFakePmu} from '../../dev/fakes/fakePmu';
-import {getField, getRow, pressButton} from '../support/customerSteps';
+import {getRow} from '../support/customerSteps';
 import {expect, test} from '../support/fixtures';
+import {clickButton, getField, scanTag} from '../support/setupSteps';
 
 const LOCATION_FAILURES = [
   {
@@ -23,13 +24,12 @@ const LOCATION_FAILURES = [
 test.beforeEach(async ({company, phone, page}) => {
   await company.loadDemoData();
   await phone.signIn(company.installer);
-  await phone.openTab('Scan');
-  await phone.presentTag(createFakePmu({serial: 'PMU-C41D07'}));
-  await pressButton(page, 'Next');
+  await scanTag(phone, createFakePmu({serial: 'PMU-C41D07'}));
+  await clickButton(page, 'Next');
 });
 
 test('Customer in New setup', async ({page, captureState}) => {
-  await pressButton(page, 'Choose customer');
+  await clickButton(page, 'Choose customer');
   await expect(getRow(page.getByRole('dialog'), 'Amina Hassan')).toBeVisible();
   await captureState('setup-customer-picker');
 
@@ -39,7 +39,7 @@ test('Customer in New setup', async ({page, captureState}) => {
   await expect(page.getByText('No matching customers')).toBeVisible();
   await captureState('setup-customer-picker-no-match');
 
-  await pressButton(page, 'Add a customer');
+  await clickButton(page, 'Add a customer');
   await expect(getField(page, 'Customer name')).toBeVisible();
   await captureState('setup-new-customer');
 
@@ -50,14 +50,14 @@ test('Customer in New setup', async ({page, captureState}) => {
   await expect(page.getByText('Already a customer?')).toBeVisible();
   await captureState('setup-new-customer-duplicate');
 
-  await pressButton(page, 'Use this customer');
+  await clickButton(page, 'Use this customer');
   await expect(getRow(page, 'Change customer')).toBeVisible();
   await captureState('setup-customer-long-name');
 });
 
 test('Location in New setup', async ({phone, page, captureState}) => {
   const locateButton = getRow(page, 'Use my location');
-  await pressButton(page, 'Choose customer');
+  await clickButton(page, 'Choose customer');
   await getRow(page.getByRole('dialog'), 'Piotr Kowalski').click();
   await getField(page, 'Site name').fill('Wells Road garage');
 
@@ -73,7 +73,7 @@ test('Location in New setup', async ({phone, page, captureState}) => {
   await expect(locateButton).toContainText('Pinned to within 8 m');
   await captureState('setup-location-located');
 
-  await pressButton(page, 'Remove pin');
+  await clickButton(page, 'Remove pin');
   await phone.setConditions({locationDelayMs: 600000});
   await locateButton.click();
   await expect(locateButton).toContainText('Finding your location…');

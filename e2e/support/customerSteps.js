@@ -1,14 +1,8 @@
+import {clickButton} from './setupSteps';
+
 /** Matches an accessible name that starts with `name` and a comma. */
 export function getRow(scope, name) {
   return scope.getByRole('button', {name: new RegExp(`^${name},`)});
-}
-
-export function getField(page, name) {
-  return page.getByRole('textbox', {name, exact: true});
-}
-
-export function pressButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true}).click();
 }
 
 export async function openCustomer(phone, customerName) {
@@ -19,5 +13,5 @@ export async function openCustomer(phone, customerName) {
 /** Starts on a screen that lists the site. */
 export async function openEditSite(page, siteName) {
   await getRow(page, siteName).click();
-  await pressButton(page, 'Edit site');
+  await clickButton(page, 'Edit site');
 }

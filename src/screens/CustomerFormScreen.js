@@ -68,6 +68,13 @@ export default function CustomerFormScreen({navigation, route}) {
       title={isNew ? 'New customer' : 'Edit customer'}
       footer={
         <>
+          {isDeleted && (
+            <Notice
+              tone="warning"
+              title="Deleted by another installer"
+              body="Saving adds the customer again."
+            />
+          )}
           <SaveErrorNotice error={saveError} />
           <Button
             label={isDeleted ? 'Save as new customer' : 'Save'}
@@ -77,13 +84,6 @@ export default function CustomerFormScreen({navigation, route}) {
           />
         </>
       }>
-      {isDeleted && (
-        <Notice
-          tone="warning"
-          title="Deleted by another installer"
-          body="What you typed is kept below. Saving adds the customer again."
-        />
-      )}
       {rejectedItem && !isDeleted && (
         <SaveErrorNotice error={rejectedItem.lastError} />
       )}

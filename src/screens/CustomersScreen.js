@@ -40,7 +40,7 @@ export default function CustomersScreen({navigation}) {
         <EmptyState
           icon="people-outline"
           title="No customers — add one"
-          body="Keep their contact details and sites together. You can also add one while you set up a PMU."
+          body="Or add one as you set up a PMU."
           action={addAction}
         />
       </Screen>

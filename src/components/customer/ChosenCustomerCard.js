@@ -10,6 +10,9 @@ import IconTile from '../IconTile';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
 
+// Leaves room for the name beside "Change" at 320 points.
+const MAX_ACTION_FONT_SCALE = 1.2;
+
 /** Shows `customer`, or a prompt to choose one when it is undefined. */
 export default function ChosenCustomerCard({
   customer,
@@ -26,10 +29,14 @@ export default function ChosenCustomerCard({
         <ListRow
           title={customer.name}
           subtitle={customer.address}
+          subtitleLineCount={1}
           aria-label={`Change customer, ${customer.name}`}
           left={<Avatar name={customer.name} />}
           right={
-            <AppText variant="bodyStrong" color="accent">
+            <AppText
+              variant="bodyStrong"
+              color="accent"
+              maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}>
               Change
             </AppText>
           }

@@ -24,7 +24,7 @@ import NewCustomerCard from './NewCustomerCard';
  * The host creates the new customer when it saves.
  */
 export default function CustomerChooser({form}) {
-  const {control} = form;
+  const {control, register, resetField} = form;
   const {field: idField, fieldState} = useController({
     control,
     name: 'customerId',
@@ -41,7 +41,7 @@ export default function CustomerChooser({form}) {
   // Submit focuses the first invalid field in registration order, so these must
   // be registered before the site's fields, although they mount later.
   for (const fieldName of Object.keys(EMPTY_CUSTOMER_VALUES)) {
-    form.register(`newCustomer.${fieldName}`);
+    register(`newCustomer.${fieldName}`);
   }
 
   useImperativeHandle(idField.ref, () => ({
@@ -52,9 +52,10 @@ export default function CustomerChooser({form}) {
     if (customerId !== '' && (!customer || customer.deletedAt)) {
       const name = customer?.name ?? 'The customer';
       setDeletionMessage(`${name} was deleted. Choose another customer.`);
-      setCustomerId('');
+      // A reset, because the installer has made no change to discard.
+      resetField('customerId', {defaultValue: ''});
     }
-  }, [customer, customerId, setCustomerId]);
+  }, [customer, customerId, resetField]);
 
   const chooseCustomer = useCallback(
     chosenId => {

@@ -39,6 +39,7 @@ export default function CustomerContactCard({customer}) {
           title={phone}
           aria-label={`Call ${phone}`}
           left={<Icon name="call-outline" color="accent" />}
+          chevron={false}
           onPress={callCustomer}
         />
       )}
@@ -47,6 +48,7 @@ export default function CustomerContactCard({customer}) {
           title={email}
           aria-label={`Email ${email}`}
           left={<Icon name="mail-outline" color="accent" />}
+          chevron={false}
           onPress={emailCustomer}
         />
       )}

@@ -46,6 +46,7 @@ export default function CustomerFields({
         name={getPath('name')}
         label="Customer name"
         placeholder="Person or business"
+        autoFocus={name === ''}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -81,7 +82,7 @@ export default function CustomerFields({
         form={form}
         name={getPath('notes')}
         label="Notes"
-        placeholder="Optional: access, parking, who to ask for"
+        placeholder="Optional, such as access or parking"
       />
     </>
   );

@@ -13,6 +13,7 @@ const PickerRow = memo(({customer, isSelected, onSelect}) => (
   <ListRow
     title={customer.name}
     subtitle={customer.address}
+    subtitleLineCount={1}
     aria-label={`${customer.name}, ${customer.address}${isSelected ? ', selected' : ''}`}
     left={<Avatar name={customer.name} />}
     right={

@@ -5,10 +5,10 @@ import {SYNC_BADGES} from '../../constants/statusBadges';
 import {selectActiveSiteCount} from '../../store/customers/customerSelectors';
 import {selectCustomerSyncState} from '../../store/customers/customerSyncSelectors';
 import {SYNC_STATES} from '../../store/sites/syncStateSelectors';
+import formatCount from '../../utils/formatCount';
 import Avatar from '../Avatar';
 import CardSegment from '../CardSegment';
 import ListRow from '../ListRow';
-import StatusChip from '../StatusChip';
 import CustomerSyncBadge from './CustomerSyncBadge';
 import formatActiveSiteCount from './formatActiveSiteCount';
 
@@ -29,14 +29,15 @@ function CustomerRow({customer, isFirst, isLast, onPress}) {
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <ListRow
         title={name}
-        subtitle={address}
+        subtitle={
+          siteCount > 0
+            ? `${formatCount(siteCount, 'site')} · ${address}`
+            : address
+        }
+        subtitleLineCount={1}
         aria-label={accessibleName}
         left={<Avatar name={name} />}
         badge={<CustomerSyncBadge syncState={syncState} />}
-        right={
-          siteCount > 0 && <StatusChip icon="home" label={String(siteCount)} />
-        }
-        chevron={false}
         onPress={() => onPress(id)}
       />
     </CardSegment>

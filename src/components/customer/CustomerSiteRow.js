@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 
 import {SITE_STATUS_LABELS, SYNC_BADGES} from '../../constants/statusBadges';
 import {selectSiteSyncState} from '../../store/sites/syncStateSelectors';
+import AppText from '../AppText';
 import ListRow from '../ListRow';
 import SiteStatusChip from '../site/SiteStatusChip';
 import SyncBadge from '../site/SyncBadge';
@@ -19,7 +20,11 @@ function CustomerSiteRow({site, onPress}) {
   return (
     <ListRow
       title={site.name}
-      subtitle={site.pmuSerial}
+      subtitle={
+        <AppText variant="mono" color="textSecondary">
+          {site.pmuSerial}
+        </AppText>
+      }
       aria-label={`${site.name}, ${site.pmuSerial}, ${badgeLabel}`}
       badge={
         isActive ? (

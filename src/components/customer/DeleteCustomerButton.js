@@ -35,7 +35,6 @@ export default function DeleteCustomerButton({customer, activeSites}) {
       />
       <DeleteRefusedSheet
         visible={isRequested && !canDelete}
-        customer={customer}
         activeSites={activeSites}
         onDismiss={cancelDeletion}
       />
@@ -43,7 +42,7 @@ export default function DeleteCustomerButton({customer, activeSites}) {
         destructive
         visible={isRequested && canDelete}
         title="Delete this customer?"
-        body={`The contact details and notes of ${customer.name} are erased for your whole team. Past sites keep the name. This can't be undone.`}
+        body={`This erases the contact details and notes of ${customer.name} for your whole team, and can't be undone. Past sites keep the name.`}
         confirmLabel="Delete"
         loading={isSaving}
         onConfirm={confirmDeletion}

@@ -6,7 +6,7 @@ export default function NoMatchingCustomers({onCreate}) {
       icon="search"
       tone="neutral"
       title="No matching customers"
-      body="Check the spelling, or add them as a new customer."
+      body="Check the spelling, or add them."
       action={{
         label: 'Add a customer',
         icon: 'add',

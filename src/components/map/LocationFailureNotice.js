@@ -7,7 +7,7 @@ import Notice from '../Notice';
 const MESSAGES_BY_STATUS = {
   denied: {
     title: 'Location not allowed',
-    body: 'Type the address instead. You can save without a pin.',
+    body: 'Type the address instead. A pin is optional.',
   },
   blocked: {
     title: 'Location is off for Amptap',

@@ -23,13 +23,13 @@ function getPlaceholder({pins, isConfigured, isOffline}) {
     return {
       icon: 'location-outline',
       title: 'No location',
-      body: 'No pin has been saved.',
+      body: 'Pins come from “Use my location”',
     };
   }
   const body =
     pins.length === 1
       ? `Pinned at ${formatCoordinates(pins[0])}`
-      : `${pins.length} pins are saved.`;
+      : `${pins.length} pins are saved`;
   if (!isConfigured) {
     return {icon: 'map-outline', title: 'Map not set up', body};
   }

@@ -33,6 +33,7 @@ export default function SiteFields({form}) {
         form={form}
         name="name"
         label="Site name"
+        placeholder="Such as Garage or Flat 7"
         hint="2–60 characters"
         autoComplete="off"
         autoCorrect={false}
