@@ -17,8 +17,9 @@ import useIsForeground from './useIsForeground';
  * @param {object} options
  * @param {string} [options.expectedSerial] Any other PMU is a failure.
  * @param {(result: {device: object, siteId: string|null}) => void} options.onScanned
+ * @param {() => void} [options.onCancelled] The iOS system sheet was cancelled.
  */
-export default function usePmuScan({expectedSerial, onScanned}) {
+export default function usePmuScan({expectedSerial, onScanned, onCancelled}) {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
@@ -31,6 +32,8 @@ export default function usePmuScan({expectedSerial, onScanned}) {
     setResult(scanResult);
     if (!scanResult.failure) {
       onScanned(scanResult);
+    } else if (scanResult.failure.code === FAILURE_CODES.cancelled) {
+      onCancelled?.();
     }
   });
 

@@ -1,7 +1,9 @@
 import {useWatch} from 'react-hook-form';
 import {useSelector, useStore} from 'react-redux';
 
+import AppText from '../components/AppText';
 import Button from '../components/Button';
+import Card from '../components/Card';
 import Notice from '../components/Notice';
 import SerialField from '../components/pmu/SerialField';
 import Screen from '../components/Screen';
@@ -51,11 +53,18 @@ export default function ManualSerialScreen({navigation, route}) {
           onPress={submitSerial}
         />
       }>
-      <SerialField
-        autoFocus
-        form={form}
-        onSubmitEditing={canContinue && !isNearMatch ? submitSerial : undefined}
-      />
+      <AppText color="textSecondary">
+        A known serial opens its site. A new one starts a setup.
+      </AppText>
+      <Card>
+        <SerialField
+          autoFocus
+          form={form}
+          onSubmitEditing={
+            canContinue && !isNearMatch ? submitSerial : undefined
+          }
+        />
+      </Card>
       <SiteSuggestions
         sites={similarSites}
         onSelect={site => openDevice(site.pmuSerial)}

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
+import formatPmuLabel from '../../utils/formatPmuLabel';
 import AppText from '../AppText';
 import IconTile from '../IconTile';
 import PmuStatusChip from '../site/PmuStatusChip';
@@ -17,7 +18,7 @@ export default function DeviceRow({label, device, tone = 'accent'}) {
           {reading && <PmuStatusChip status={reading.status} />}
         </View>
         <AppText variant="mono" color="textSecondary">
-          {reading?.model ? `${serial} · ${reading.model}` : serial}
+          {formatPmuLabel(serial, reading?.model)}
         </AppText>
       </View>
     </View>

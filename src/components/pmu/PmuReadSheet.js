@@ -7,6 +7,7 @@ import Button from '../Button';
 import EnterSerialButton from './EnterSerialButton';
 import PmuFailure from './PmuFailure';
 import PmuPrompt from './PmuPrompt';
+import ScanHint from './ScanHint';
 import ScanRetryButton from './ScanRetryButton';
 import SerialInUseMessage from './SerialInUseMessage';
 
@@ -32,6 +33,8 @@ function ScanningSheet({
   const {result, restartScan} = usePmuScan({
     expectedSerial,
     onScanned: handleScanned,
+    // The iOS system sheet covers this one: cancelling it reveals manual entry.
+    onCancelled: onEnterSerial ? undefined : onDismiss,
   });
   const failure = result && findFailure(result);
 
@@ -70,7 +73,12 @@ function ScanningSheet({
 function SheetMessage({failure, expectedSerial}) {
   useAnnouncement(!failure && NFC_PROMPTS.waiting);
   if (!failure) {
-    return <PmuPrompt title={NFC_PROMPTS.waiting} serial={expectedSerial} />;
+    return (
+      <>
+        <PmuPrompt title={NFC_PROMPTS.waiting} serial={expectedSerial} />
+        <ScanHint />
+      </>
+    );
   }
   return failure.code === FAILURE_CODES.serialInUse ? (
     <SerialInUseMessage

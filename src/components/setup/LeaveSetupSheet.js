@@ -14,7 +14,7 @@ export default function LeaveSetupSheet({setup}) {
   const {visible, onConfirm, onDismiss} = setup.leaveDialogProps;
   const {runSave, saveError} = useSave();
 
-  // Leaves even if the write fails, so that full storage cannot block the exit.
+  // Not awaited, so that a storage failure cannot block the exit.
   function discardSetup() {
     runSave(discardSetupDraft(draft.device.serial));
     onConfirm();

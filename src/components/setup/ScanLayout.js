@@ -23,7 +23,6 @@ const styles = StyleSheet.create({
   actions: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.md,
   },
 });

@@ -1,29 +1,40 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {NFC_PROMPTS} from '../../constants/pmuMessages';
-import {spacing} from '../../constants/theme';
+import {sizes, spacing} from '../../constants/theme';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import AppText from '../AppText';
+import ScanHint from '../pmu/ScanHint';
 import PmuIllustration from '../PmuIllustration';
 
+/** The illustration takes only the height that the text leaves free. */
 export default function ScanPrompt() {
+  const [freeHeight, setFreeHeight] = useState(sizes.illustration.lg);
   useAnnouncement(NFC_PROMPTS.waiting);
+
   return (
     <View style={styles.prompt}>
-      <PmuIllustration pulsing size="lg" />
+      <View
+        style={styles.freeSpace}
+        onLayout={({nativeEvent}) => setFreeHeight(nativeEvent.layout.height)}>
+        <View style={[StyleSheet.absoluteFill, styles.centered]}>
+          <PmuIllustration pulsing size="lg" maxDiameter={freeHeight} />
+        </View>
+      </View>
       <View style={styles.text}>
         <AppText centered role="heading" variant="title">
           {NFC_PROMPTS.waiting}
         </AppText>
-        <AppText centered color="textSecondary">
-          Keep it still against the NFC mark.
-        </AppText>
+        <ScanHint />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: {gap: spacing.xl},
+  prompt: {flexGrow: 1, justifyContent: 'center', gap: spacing.md},
+  freeSpace: {flexGrow: 1, maxHeight: sizes.illustration.lg},
+  centered: {justifyContent: 'center'},
   text: {gap: spacing.sm},
 });

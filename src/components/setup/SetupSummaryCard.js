@@ -6,6 +6,7 @@ import {
   selectPmuBySerial,
   selectSiteConfiguration,
 } from '../../store/records/recordSelectors';
+import formatPmuLabel from '../../utils/formatPmuLabel';
 import AppText from '../AppText';
 import Card from '../Card';
 import SettingsSummary from '../configuration/SettingsSummary';
@@ -23,7 +24,7 @@ export default function SetupSummaryCard({site}) {
         <View style={styles.identity}>
           <AppText variant="heading">{site.name}</AppText>
           <AppText variant="mono" color="textSecondary">
-            {pmu.model ? `${pmu.serial} · ${pmu.model}` : pmu.serial}
+            {formatPmuLabel(pmu.serial, pmu.model)}
           </AppText>
         </View>
         <SyncBadge siteId={site.id} />
