@@ -1,0 +1,146 @@
+import {screen} from '@testing-library/react-native';
+
+import {openTab, restartApp} from '../support/renderApp';
+import {
+  fillWizard,
+  findHeading,
+  getSentPayloads,
+  presentTag,
+  scanTag,
+  startSetup,
+} from '../support/setupActions';
+import {fillField, pressButton} from '../support/userActions';
+
+async function startNamedSetup() {
+  const testSetup = await startSetup();
+  await pressButton('Next');
+  await fillField('Site name', 'Flat 7');
+  return testSetup;
+}
+
+describe('leaving the wizard', () => {
+  test('asks nothing before anything is entered', async () => {
+    await startSetup();
+    await pressButton('Next');
+
+    await pressButton('Close');
+
+    expect(await findHeading('Scan')).toBeOnTheScreen();
+  });
+
+  test('keeps the form on Keep editing', async () => {
+    await startNamedSetup();
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Site name')).toHaveDisplayValue('Flat 7');
+  });
+
+  test('lists the draft on Scan after Finish later', async () => {
+    await startNamedSetup();
+
+    await pressButton('Close');
+    await pressButton('Finish later');
+
+    expect(
+      await screen.findByRole('button', {name: /^Flat 7, Unfinished setup/}),
+    ).toBeOnTheScreen();
+  });
+
+  test('deletes the draft on Discard setup', async () => {
+    await startNamedSetup();
+
+    await pressButton('Close');
+    await pressButton('Discard setup');
+
+    await findHeading('Scan');
+    expect(screen.queryByText(/Unfinished setup/)).toBeNull();
+  });
+
+  test('stays open if Finish later cannot store the draft', async () => {
+    const {services} = await startNamedSetup();
+    services.storage.setWritesFailing(true);
+
+    await pressButton('Close');
+    await pressButton('Finish later');
+
+    expect(screen.getByText("Couldn't save on this phone")).toBeOnTheScreen();
+  });
+
+  test('leaves no draft after a save', async () => {
+    await startSetup();
+    await fillWizard();
+    await pressButton('Save without device');
+
+    await openTab('Scan');
+
+    await findHeading('Scan');
+    expect(screen.queryByText(/Unfinished setup/)).toBeNull();
+  });
+});
+
+describe('after the app is killed', () => {
+  test('the setup resumes on the first incomplete step', async () => {
+    const {pmu, services} = await startNamedSetup();
+    await restartApp(services);
+
+    await scanTag(services, pmu);
+    await pressButton('Resume setup');
+
+    expect(screen.getByLabelText('Site name')).toHaveDisplayValue('Flat 7');
+  });
+
+  test('Start over clears the form and its draft', async () => {
+    const {pmu, services} = await startNamedSetup();
+    await restartApp(services);
+    await scanTag(services, pmu);
+
+    await pressButton('Start over');
+    await pressButton('Discard');
+    await pressButton('Next');
+
+    expect(screen.getByLabelText('Site name')).toHaveDisplayValue('');
+    await pressButton('Close');
+    await findHeading('Scan');
+    expect(screen.queryByText(/Unfinished setup/)).toBeNull();
+  });
+
+  test('a write that landed is shown as existing settings and replaced', async () => {
+    const {pmu, server, services} = await startSetup();
+    await fillWizard();
+    await pressButton('Save');
+    await presentTag(services, pmu, {pausesAt: 'confirm'});
+    await restartApp(services);
+
+    await scanTag(services, pmu);
+    await screen.findByText('This PMU already has settings');
+    await pressButton('Resume setup');
+    await pressButton('Save');
+    await presentTag(services, pmu);
+
+    await screen.findByText('Synced');
+    expect(getSentPayloads(server, 'createSite')).toMatchObject([
+      {version: 2, confirmedDeviceVersion: 2},
+    ]);
+  });
+
+  test('a tag that the write erased offers its draft and can be written', async () => {
+    const {pmu, services} = await startSetup();
+    await fillWizard();
+    await pressButton('Save');
+    await presentTag(services, pmu, {leavesAt: 'duringWrite'});
+    await restartApp(services);
+
+    await scanTag(services, pmu);
+    await screen.findByText('The last write was not confirmed');
+    await pressButton('Resume setup');
+    await pressButton('Save');
+    await presentTag(services, pmu);
+    await pressButton('Overwrite');
+    await presentTag(services, pmu);
+
+    expect(await findHeading('PMU is set up')).toBeOnTheScreen();
+    expect(pmu.getSettings().maxLoadAmps).toBe(40);
+  });
+});

@@ -1,0 +1,56 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {createFakePmu} from '../../dev/fakes/fakePmu';
+import {openTab, renderApp} from './renderApp';
+import {fillField, pressButton} from './userActions';
+
+export function findHeading(name) {
+  return screen.findByRole('heading', {name});
+}
+
+export async function presentTag(services, tag, tapOptions) {
+  await act(async () => services.nfc.presentTag(tag, tapOptions));
+}
+
+export async function scanTag(services, tag, tapOptions) {
+  await openTab('Scan');
+  await presentTag(services, tag, tapOptions);
+}
+
+/** Renders the app on the Device step of a setup for `pmu`. */
+export async function startSetup({pmu = createFakePmu(), items} = {}) {
+  const {server, services} = await renderApp({items});
+  await scanTag(services, pmu);
+  await findHeading('Device');
+  return {server, services, pmu};
+}
+
+/** Fills the wizard's second step, with a new customer. */
+export async function fillSiteStep(siteName = 'Alder Lane garage') {
+  await pressButton('New customer');
+  await fillField('Customer name', 'Mei Lin');
+  await fillField('Billing address', '3 Orchard Way, Bath');
+  await fillField('Site name', siteName);
+  await fillField('Address', '14 Alder Lane, Bristol');
+}
+
+export async function fillLimits() {
+  await fillField('Max load', '40');
+  await fillField('Grid limit', '7,2');
+  await fillField('Backup reserve', '20');
+}
+
+/** Goes from the Device step to a filled-in Configuration step. */
+export async function fillWizard(siteName) {
+  await pressButton('Next');
+  await fillSiteStep(siteName);
+  await pressButton('Next');
+  await fillLimits();
+}
+
+/** The payloads of the items of `kind` that the phone has sent to `server`. */
+export function getSentPayloads(server, kind) {
+  return server.acceptedItems
+    .filter(item => item.kind === kind)
+    .map(item => item.payload);
+}
