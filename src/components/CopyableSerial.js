@@ -3,6 +3,7 @@ import {TouchableRipple} from 'react-native-paper';
 
 import {sizes, spacing} from '../constants/theme';
 import useServices from '../hooks/useServices';
+import formatPmuLabel from '../utils/formatPmuLabel';
 import showToast from '../utils/showToast';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -29,7 +30,7 @@ export default function CopyableSerial({
       style={[styles.shrinkable, style]}>
       <View style={styles.row}>
         <AppText variant="mono" color={color} style={styles.shrinkable}>
-          {model ? `${serial} · ${model}` : serial}
+          {formatPmuLabel(serial, model)}
         </AppText>
         <Icon name="copy-outline" size="sm" color="textSecondary" />
       </View>

@@ -21,7 +21,11 @@ function createPulseStyle(ringIndex) {
   };
 }
 
-export default function PmuIllustration({size = 'md', pulsing = false}) {
+export default function PmuIllustration({
+  size = 'md',
+  maxDiameter = Infinity,
+  pulsing = false,
+}) {
   const styles = useThemedStyles(createStyles);
   const {height: windowHeight} = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
@@ -29,6 +33,7 @@ export default function PmuIllustration({size = 'md', pulsing = false}) {
   const diameter = Math.min(
     sizes.illustration[size],
     windowHeight * MAX_WINDOW_HEIGHT_RATIOS[size],
+    maxDiameter,
   );
 
   return (
