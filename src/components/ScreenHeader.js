@@ -33,10 +33,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget + spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     padding: spacing.xs,
   },
   // Equal sides centre the title; a wider action moves it rather than wrapping.
-  side: {flexGrow: 1, minWidth: sizes.touchTarget + spacing.xl},
+  side: {minWidth: sizes.touchTarget + spacing.xl},
   action: {alignItems: 'flex-end'},
   title: {flexShrink: 1},
 });

@@ -22,8 +22,10 @@ const createStyles = colors =>
   StyleSheet.create({
     toast: {
       pointerEvents: 'none',
+      alignSelf: 'stretch',
       flexDirection: 'row',
       alignItems: 'center',
+      justifyContent: 'center',
       gap: spacing.sm,
       // Keeps the toast between the header's back button and its action.
       marginHorizontal: sizes.touchTarget + spacing.xl,
