@@ -7,6 +7,6 @@ export const CHANGE_KINDS = Object.freeze({
   updateSite: {label: 'Site edited', icon: 'create'},
   decommissionSite: {label: 'Site decommissioned', icon: 'archive'},
   replacePmu: {label: 'PMU replaced', icon: 'swap-horizontal'},
-  saveConfiguration: {label: 'Configuration changed', icon: 'options'},
+  saveConfiguration: {label: 'Settings changed', icon: 'options'},
   confirmConfiguration: {label: 'Settings applied', icon: 'radio'},
 });

@@ -1,32 +1,31 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import {selectMatchingSites} from '../store/sites/siteSearch';
 import {
-  selectAllSites,
+  selectActiveSites,
   selectAttentionSites,
+  selectPastSites,
 } from '../store/sites/siteSelectors';
 
-/**
- * The filters of Installations. `sitesByStatus` holds the sites that pass the
- * search and Needs attention; `status` selects the group to show.
- */
+/** The search, segment and Needs attention state, and the `sites` to list. */
 export default function useSiteFilters() {
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState('active');
   const [isAttentionOnly, setIsAttentionOnly] = useState(false);
-  const deferredQuery = useDeferredValue(query);
-  const attentionCount = useSelector(
-    state => selectAttentionSites(state).length,
+
+  const sitesByStatus = {
+    active: useMatchingSites(selectActiveSites, query),
+    decommissioned: useMatchingSites(selectPastSites, query),
+  };
+  const allAttentionSites = useMatchingSites(selectAttentionSites, query);
+  const attentionSites = useMemo(
+    () => allAttentionSites.filter(site => site.status === status),
+    [allAttentionSites, status],
   );
-  const selectSites = isAttentionOnly ? selectAttentionSites : selectAllSites;
-  const sites = useSelector(state =>
-    selectMatchingSites(state, selectSites(state), deferredQuery),
-  );
-  const sitesByStatus = useMemo(() => groupByStatus(sites), [sites]);
 
   // The control is hidden at a count of 0, so it could not be switched off.
-  if (isAttentionOnly && attentionCount === 0) {
+  if (isAttentionOnly && attentionSites.length === 0) {
     setIsAttentionOnly(false);
   }
 
@@ -37,13 +36,14 @@ export default function useSiteFilters() {
     setStatus,
     isAttentionOnly,
     setIsAttentionOnly,
-    attentionCount,
+    attentionCount: attentionSites.length,
     sitesByStatus,
+    sites: isAttentionOnly ? attentionSites : sitesByStatus[status],
   };
 }
 
-function groupByStatus(sites) {
-  const sitesByStatus = {active: [], decommissioned: []};
-  sites.forEach(site => sitesByStatus[site.status].push(site));
-  return sitesByStatus;
+function useMatchingSites(selectSites, query) {
+  return useSelector(state =>
+    selectMatchingSites(state, selectSites(state), query),
+  );
 }

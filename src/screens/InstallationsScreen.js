@@ -39,7 +39,7 @@ export default function InstallationsScreen({navigation}) {
       <Screen {...titleProps} {...refreshProps}>
         <EmptyState
           illustration={<PmuIllustration />}
-          title="No installations yet — scan a PMU to start"
+          title={'No installations yet —\nscan a PMU to start'}
           action={scanAction}
         />
       </Screen>

@@ -35,7 +35,7 @@ export default function InstallationList({filters}) {
   return (
     <ScreenList
       ref={listRef}
-      data={filters.sitesByStatus[filters.status]}
+      data={filters.sites}
       keyExtractor={getSiteId}
       renderItem={renderRow}
       windowSize={WINDOW_SIZE}

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 
 import {SITE_STATUS_LABELS, SYNC_BADGES} from '../../constants/statusBadges';
@@ -12,10 +12,11 @@ import PmuStatusChip from '../site/PmuStatusChip';
 import SiteStatusChip from '../site/SiteStatusChip';
 import SyncBadge from '../site/SyncBadge';
 
-// Below this width the badge moves under the name.
+// Below this width, at the default text size, the badge moves under the name.
 const MIN_NAME_WIDTH = 120;
 
 function InstallationRow({siteId, onPress}) {
+  const {fontScale} = useWindowDimensions();
   const summary = useSelector(
     state => selectSiteSummary(state, siteId),
     shallowEqual,
@@ -28,14 +29,18 @@ function InstallationRow({siteId, onPress}) {
       aria-label={describeSite(summary)}
       onPress={() => onPress(siteId)}
       contentStyle={styles.content}>
-      <View style={[styles.row, styles.topRow]}>
-        <View style={styles.names}>
-          <AppText variant="heading">{summary.name}</AppText>
-          <AppText color="textSecondary" numberOfLines={1}>
-            {summary.customerName}
+      <View>
+        <View style={[styles.row, styles.topRow]}>
+          <AppText
+            variant="heading"
+            style={[styles.name, {flexBasis: MIN_NAME_WIDTH * fontScale}]}>
+            {summary.name}
           </AppText>
+          <SyncBadge siteId={siteId} />
         </View>
-        <SyncBadge siteId={siteId} />
+        <AppText color="textSecondary" numberOfLines={1}>
+          {summary.customerName}
+        </AppText>
       </View>
       <View style={styles.row}>
         <Serial serial={summary.pmuSerial} />
@@ -75,5 +80,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   topRow: {alignItems: 'flex-start'},
-  names: {flexGrow: 1, flexShrink: 1, flexBasis: MIN_NAME_WIDTH},
+  name: {flexGrow: 1, flexShrink: 1},
 });

@@ -27,7 +27,7 @@ export default function NoMatchingSites({filters}) {
   const {noun, otherStatus, emptyState} = GROUPS[filters.status];
   const otherCount = filters.sitesByStatus[otherStatus].length;
 
-  if (filters.query.trim() === '' && !filters.isAttentionOnly) {
+  if (filters.query.trim() === '') {
     return <EmptyState tone="neutral" {...emptyState} />;
   }
   if (otherCount > 0) {
@@ -49,11 +49,7 @@ export default function NoMatchingSites({filters}) {
       tone="neutral"
       icon="search"
       title="No site matches"
-      body={
-        filters.isAttentionOnly
-          ? 'Switch off Needs attention to search every site.'
-          : 'Try part of the site name, the serial or the customer.'
-      }
+      body="Try part of a site name, serial or customer."
     />
   );
 }

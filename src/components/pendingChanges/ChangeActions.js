@@ -10,11 +10,11 @@ import {selectSendingItemId} from '../../store/sync/syncSelectors';
 import formatCount from '../../utils/formatCount';
 import Button from '../Button';
 import SaveErrorNotice from '../SaveErrorNotice';
-import ButtonRow from './ButtonRow';
+import ActionRow from './ActionRow';
 import {canRetry, hasReachedPmu} from './changeRecovery';
 import DiscardButton from './DiscardButton';
 
-/** Retry and Discard for the outbox item `item`, after any `children` buttons. */
+/** Retry and Discard for the outbox item `item`, in a row with `children`. */
 export default function ChangeActions({item, children}) {
   const {runSave, isSaving, saveError} = useSave();
   const isSending = useSelector(
@@ -27,7 +27,7 @@ export default function ChangeActions({item, children}) {
   return (
     <>
       <SaveErrorNotice error={saveError} />
-      <ButtonRow>
+      <ActionRow>
         {children}
         {canRetry(item) && (
           <Button
@@ -46,7 +46,7 @@ export default function ChangeActions({item, children}) {
           isSending={isSending}
           discardThunk={discardOutboxItem(item.id)}
         />
-      </ButtonRow>
+      </ActionRow>
     </>
   );
 }

@@ -41,12 +41,9 @@ function ChangeCard({item}) {
       subtitle={`${label} · ${formatDayAndTime(item.createdAt)}`}
       onPress={subject.exists ? openSubject : undefined}>
       <ChangeDetails item={item} />
-      {isQueued ? (
-        <ChangeProgress item={item} />
-      ) : (
-        <ChangeFailure item={item} />
-      )}
+      {!isQueued && <ChangeFailure item={item} />}
       <ChangeActions item={item}>
+        {isQueued && <ChangeProgress item={item} />}
         {fixRoute && subject.exists && (
           <Button
             compact

@@ -51,5 +51,5 @@ function selectProgress(state, item) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  text: {flex: 1},
+  text: {flexShrink: 1},
 });

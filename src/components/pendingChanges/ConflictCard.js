@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {selectSiteById} from '../../store/records/recordSelectors';
 import Button from '../Button';
 import StatusCard from '../StatusCard';
-import ButtonRow from './ButtonRow';
+import ActionRow from './ActionRow';
 import DiscardDraftButton from './DiscardDraftButton';
 import DraftDetails from './DraftDetails';
 
@@ -16,10 +16,10 @@ export default function ConflictCard({siteId}) {
       icon="git-compare"
       tone="error"
       title={site.name}
-      subtitle="Your change is kept as a draft"
+      subtitle="Settings not accepted"
       onPress={() => navigation.navigate('SiteDetail', {siteId})}>
       <DraftDetails siteId={siteId} />
-      <ButtonRow>
+      <ActionRow>
         {site.status === 'active' && (
           <Button
             compact
@@ -29,7 +29,7 @@ export default function ConflictCard({siteId}) {
           />
         )}
         <DiscardDraftButton siteId={siteId} />
-      </ButtonRow>
+      </ActionRow>
     </StatusCard>
   );
 }

@@ -1,3 +1,5 @@
+import {formatSettingsLine} from '../../utils/settingsText';
+
 /**
  * Returns `{label, text}` for each field of an outbox item that is worth
  * listing. `customerName` is the name for the payload's `customerId`.
@@ -8,7 +10,7 @@ export default function describeChangeFields(item, customerName) {
     .map(([label, value]) => ({label, text: value ?? 'Removed'}));
 }
 
-function getValuesByLabel({kind, payload}, customerName) {
+function getValuesByLabel({kind, payload, baseSettings}, customerName) {
   const location = typeof payload.lat === 'number' ? 'Pinned' : payload.lat;
   switch (kind) {
     case 'createCustomer':
@@ -23,7 +25,13 @@ function getValuesByLabel({kind, payload}, customerName) {
         Notes: payload.notes,
       };
     case 'createSite':
-      return {Customer: customerName, PMU: payload.pmuSerial};
+      return {
+        Customer: customerName,
+        PMU: payload.pmuSerial,
+        Settings: formatSettingsLine(payload.settings),
+      };
+    case 'confirmConfiguration':
+      return {Settings: formatSettingsLine(baseSettings)};
     case 'updateSite':
       return {
         Name: payload.name,

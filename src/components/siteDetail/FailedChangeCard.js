@@ -13,6 +13,7 @@ export default function FailedChangeCard({item}) {
       icon={icon}
       tone={tone}
       title={label}
+      titleColor={tone}
       subtitle={`${CHANGE_KINDS[item.kind].label} · ${formatDayAndTime(item.createdAt)}`}>
       <ChangeFailure item={item} announced />
       <ChangeDetails item={item} />

@@ -10,8 +10,6 @@ import Notice from '../Notice';
 import PmuStatusChip from '../site/PmuStatusChip';
 
 const STALE_AFTER_MS = 24 * 60 * 60 * 1000;
-// Below this width the status chip moves under the text.
-const MIN_TEXT_WIDTH = 140;
 
 /** What the tag last reported: its status and firmware, and when. */
 export default function LastReading({site}) {
@@ -19,23 +17,23 @@ export default function LastReading({site}) {
   const now = useCurrentTime();
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.text}>
+      <View>
+        <View style={styles.row}>
           <AppText role="heading" variant="heading">
             Live info
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {pmu
-              ? `Read ${formatRelativeTime(site.lastReadAt)} · Firmware ${pmu.firmware ?? 'Unknown'}`
-              : 'This PMU has not been read yet'}
-          </AppText>
+          {pmu && (
+            <PmuStatusChip
+              status={pmu.lastStatus}
+              stale={now - Date.parse(site.lastReadAt) > STALE_AFTER_MS}
+            />
+          )}
         </View>
-        {pmu && (
-          <PmuStatusChip
-            status={pmu.lastStatus}
-            stale={now - Date.parse(site.lastReadAt) > STALE_AFTER_MS}
-          />
-        )}
+        <AppText variant="caption" color="textSecondary">
+          {pmu
+            ? `Read ${formatRelativeTime(site.lastReadAt)} · Firmware ${pmu.firmware ?? 'Unknown'}`
+            : 'This PMU has not been read yet'}
+        </AppText>
       </View>
       {pmu?.lastStatus === 'fault' && (
         <Notice
@@ -54,7 +52,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
   },
-  text: {flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, gap: spacing.xxs},
 });

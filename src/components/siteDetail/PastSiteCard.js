@@ -25,7 +25,7 @@ export default function PastSiteCard({site, configuration}) {
       icon="archive"
       tone="neutral"
       title="Past installation"
-      subtitle={`Decommissioned ${date}${userName ? ` by ${userName}` : ''}`}>
+      subtitle={userName ? `Ended ${date} by ${userName}` : `Ended ${date}`}>
       {Boolean(entry?.note) && <AppText>{entry.note}</AppText>}
       <Divider bold />
       <AppText variant="caption" color="textSecondary">

@@ -29,6 +29,7 @@ export default function PendingDeviceCard({site, configuration}) {
       icon={icon}
       tone={tone}
       title={label}
+      titleColor={tone}
       subtitle={`Saved by ${authorName}, ${formatDayAndTime(configuration.createdAt)}`}>
       {!confirmedSettings && <UnconfirmedReason site={site} />}
       <Divider bold />

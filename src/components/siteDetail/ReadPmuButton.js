@@ -11,7 +11,8 @@ export default function ReadPmuButton({serial}) {
   function handleScanned({device}) {
     setIsReading(false);
     if (device.reading) {
-      showToast(NFC_PROMPTS.read);
+      // Not 'success': the reading may show a fault or a reset.
+      showToast(NFC_PROMPTS.read, 'info');
     } else {
       showToast('Blank PMU: apply the settings', 'warning');
     }

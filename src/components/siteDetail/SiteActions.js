@@ -4,6 +4,7 @@ import {useDispatch} from 'react-redux';
 
 import {shareSetupRecord} from '../../store/sites/shareSetupRecord';
 import showToast from '../../utils/showToast';
+import Button from '../Button';
 import IconTile from '../IconTile';
 import ListCard from '../ListCard';
 import ListRow from '../ListRow';
@@ -36,14 +37,12 @@ export default function SiteActions({site}) {
           title="Replace PMU"
           onPress={() => navigation.navigate('ReplacePmu', {siteId: site.id})}
         />
-        <ListRow
-          left={<IconTile icon="archive-outline" tone="error" />}
-          title="Mark decommissioned"
-          titleColor="error"
-          chevron={false}
-          onPress={() => setIsDialogOpen(true)}
-        />
       </ListCard>
+      <Button
+        variant="destructive"
+        label="Mark decommissioned"
+        onPress={() => setIsDialogOpen(true)}
+      />
       <DecommissionDialog
         site={site}
         visible={isDialogOpen}

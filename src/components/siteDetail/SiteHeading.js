@@ -9,13 +9,18 @@ import SiteStatusChip from '../site/SiteStatusChip';
 
 // A longer name takes more than two lines of the large title at 320 points.
 const MAX_LARGE_TITLE_LENGTH = 32;
+// At a larger scale an ordinary word no longer fits on one line.
+const MAX_NAME_FONT_SCALE = 1.5;
 
 export default function SiteHeading({site}) {
   const model = useSelector(state => selectReportedPmu(state, site)?.model);
   const isNameLong = site.name.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <View>
-      <AppText role="heading" variant={isNameLong ? 'title' : 'largeTitle'}>
+      <AppText
+        role="heading"
+        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+        variant={isNameLong ? 'title' : 'largeTitle'}>
         {site.name}
       </AppText>
       <View style={styles.row}>

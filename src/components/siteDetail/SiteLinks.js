@@ -55,7 +55,7 @@ export default function SiteLinks({site, configuration}) {
       <ListRow
         left={<IconTile icon="time-outline" />}
         title="History"
-        subtitle={`Settings saved ${formatRelativeTime(configuration.createdAt)} by ${authorName}`}
+        subtitle={`Configured ${formatRelativeTime(configuration.createdAt)} by ${authorName}`}
         onPress={() => navigation.navigate('History', {siteId: site.id})}
       />
     </ListCard>

@@ -2,13 +2,14 @@ import useLatestHistoryEntry from '../../hooks/useLatestHistoryEntry';
 import {formatDayAndTime} from '../../utils/time';
 import AppText from '../AppText';
 
-/** Says why `site` has no settings that its PMU is known to hold. */
+/** Names what cast doubt on the PMU's settings, if anything did. */
 export default function UnconfirmedReason({site}) {
   const cause = useLatestHistoryEntry(
     site.id,
     entry => entry.mismatched || entry.type === 'pmuReplaced',
   );
-  return <AppText>{describeReason(site, cause)}</AppText>;
+  const reason = describeReason(site, cause);
+  return reason && <AppText>{reason}</AppText>;
 }
 
 function describeReason(site, cause) {
@@ -16,7 +17,7 @@ function describeReason(site, cause) {
     return 'The last write to this PMU was not confirmed or not kept, so it may hold other settings.';
   }
   if (!cause) {
-    return 'These settings have yet to reach the PMU.';
+    return null;
   }
   const time = formatDayAndTime(cause.at);
   return cause.mismatched

@@ -1,7 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {diffSettings} from '../../pmu/settings';
-import {configurationSchema} from '../../validation/configurationSchema';
+import {
+  configurationSchema,
+  matchesSettings,
+} from '../../validation/configurationSchema';
 import {toConfigurationValues} from '../../validation/configurationValues';
 import {
   selectConfigurationBase,
@@ -15,12 +17,12 @@ export const selectDraftSettings = createSelector(
     if (!base || !draft) {
       return null;
     }
-    const {data: settings} = configurationSchema.safeParse({
+    const values = {
       ...toConfigurationValues(base.settings),
       ...draft.rejectedValues,
       ...draft.typedValues,
-    });
-    const diff = settings ? diffSettings(base.settings, settings) : {};
-    return Object.keys(diff).length > 0 ? settings : null;
+    };
+    const {success, data: settings} = configurationSchema.safeParse(values);
+    return success && !matchesSettings(values, base.settings) ? settings : null;
   },
 );
