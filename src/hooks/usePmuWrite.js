@@ -14,6 +14,7 @@ import {
  * @property {import('../store/pmu/writeThunks').SettingsChange} change
  * @property {boolean} usesDevice False for Save without device.
  * @property {Array<number|null>} [consentedDeviceVersions]
+ * @property {boolean} [followsUnconfirmedWrite] It is a retry after one.
  * @property {string} [phase] One of WRITE_PHASES, while an NFC write runs.
  * @property {object} [outcome] `{failure}` or `{siteId, deviceVersion}`.
  */
@@ -60,11 +61,11 @@ export default function usePmuWrite({onSaved, onClose} = {}) {
     }
   }
 
-  function runWrite(change, consentedDeviceVersions) {
+  function runWrite(write) {
+    const {change, consentedDeviceVersions} = write;
     const newAttempt = {
-      change,
+      ...write,
       usesDevice: true,
-      consentedDeviceVersions,
       phase: WRITE_PHASES.waiting,
     };
     runAttempt(newAttempt, signal =>
@@ -85,9 +86,16 @@ export default function usePmuWrite({onSaved, onClose} = {}) {
   }
 
   function retryAttempt() {
-    const {change, usesDevice, consentedDeviceVersions, outcome} = attempt;
+    const {change, usesDevice, consentedDeviceVersions} = attempt;
+    const {failure} = attempt.outcome;
     if (usesDevice) {
-      runWrite(change, addConsent(consentedDeviceVersions, outcome.failure));
+      runWrite({
+        change,
+        consentedDeviceVersions: addConsent(consentedDeviceVersions, failure),
+        followsUnconfirmedWrite:
+          attempt.followsUnconfirmedWrite ||
+          failure.code === FAILURE_CODES.unconfirmed,
+      });
     } else {
       startSave(change);
     }
@@ -101,7 +109,7 @@ export default function usePmuWrite({onSaved, onClose} = {}) {
   }
 
   return {
-    startWrite: change => runWrite(change, []),
+    startWrite: change => runWrite({change, consentedDeviceVersions: []}),
     startSave,
     isActive: attempt !== null,
     sheetProps: {

@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
 
 import ConfigurationEditor from '../components/configuration/ConfigurationEditor';
-import Screen from '../components/Screen';
+import MissingSite from '../components/siteDetail/MissingSite';
 import {
   selectSiteById,
   selectSiteConfiguration,
@@ -15,7 +15,7 @@ export default function EditConfigurationScreen({route}) {
   );
 
   if (!site || !configuration) {
-    return <Screen title="Edit configuration" />;
+    return <MissingSite />;
   }
   return (
     <ConfigurationEditor

@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import ConfigurationTarget from '../components/configuration/ConfigurationTarget';
@@ -7,6 +8,7 @@ import TimelineRow from '../components/history/TimelineRow';
 import Screen from '../components/Screen';
 import ScreenList from '../components/ScreenList';
 import SkeletonList from '../components/SkeletonList';
+import {spacing} from '../constants/theme';
 import useHistoryEntries from '../hooks/useHistoryEntries';
 import usePullToRefresh from '../hooks/usePullToRefresh';
 import {selectSiteById} from '../store/records/recordSelectors';
@@ -21,14 +23,7 @@ export default function HistoryScreen({route}) {
   const refreshProps = usePullToRefresh();
 
   return (
-    <Screen
-      title="History"
-      scrollable={false}
-      toolbar={
-        site && (
-          <ConfigurationTarget siteName={site.name} serial={site.pmuSerial} />
-        )
-      }>
+    <Screen title="History" scrollable={false}>
       <ScreenList
         {...refreshProps}
         tabIndex={0}
@@ -41,6 +36,12 @@ export default function HistoryScreen({route}) {
             isLastOfDay={isLastOfDay}
           />
         )}
+        ListHeaderComponent={
+          site && (
+            <ConfigurationTarget siteName={site.name} serial={site.pmuSerial} />
+          )
+        }
+        ListHeaderComponentStyle={styles.header}
         ItemSeparatorComponent={null}
         ListEmptyComponent={
           <EmptyHistory
@@ -77,3 +78,7 @@ function EmptyHistory({isLoading, hasFailed, onRetry}) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: {marginBottom: spacing.md},
+});

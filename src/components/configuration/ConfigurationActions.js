@@ -2,10 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {spacing} from '../../constants/theme';
-import {
-  selectSiteSyncState,
-  SYNC_STATES,
-} from '../../store/sites/syncStateSelectors';
+import {selectIsPendingDevice} from '../../store/sites/syncStateSelectors';
 import {mergeValidValues} from '../../validation/configurationSchema';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -19,9 +16,8 @@ export default function ConfigurationActions({
   onApplyLive,
   onSaveWithoutDevice,
 }) {
-  const isPendingDevice = useSelector(
-    state =>
-      selectSiteSyncState(state, base.siteId) === SYNC_STATES.pendingDevice,
+  const isPendingDevice = useSelector(state =>
+    selectIsPendingDevice(state, base.siteId),
   );
 
   return (

@@ -15,8 +15,8 @@ import Screen from '../Screen';
 import ConfigurationActions from './ConfigurationActions';
 import ConfigurationFields from './ConfigurationFields';
 import ConfigurationTarget from './ConfigurationTarget';
-import DiscardDraftButton from './DiscardDraftButton';
 import DraftNotices from './DraftNotices';
+import HeaderDiscardButton from './HeaderDiscardButton';
 
 export default function ConfigurationEditor({
   site,
@@ -72,7 +72,7 @@ export default function ConfigurationEditor({
         key={`${base.configurationId}/${base.pmuSerial}`}
         title="Edit configuration"
         headerAction={
-          draft.isResumed && <DiscardDraftButton onDiscard={discardAndClose} />
+          draft.isResumed && <HeaderDiscardButton onDiscard={discardAndClose} />
         }
         footer={
           <ConfigurationActions

@@ -29,7 +29,6 @@ function CopySettingsRow({site, onSelect}) {
         .filter(Boolean)
         .join('\n')}
       right={site.status === 'decommissioned' && <StatusChip label="Past" />}
-      chevron={false}
       onPress={() => onSelect(pickSettings(configuration))}
     />
   );

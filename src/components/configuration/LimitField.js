@@ -14,7 +14,6 @@ export default function LimitField({form, name, nextFieldName}) {
       hint={formatLimitRange(name)}
       inputMode={maxDecimalCount === 0 ? 'numeric' : 'decimal'}
       autoComplete="off"
-      selectTextOnFocus
       nextFieldName={nextFieldName}
     />
   );

@@ -36,10 +36,9 @@ export default function PeakTimeField({
         form={form}
         name={name}
         label={label}
-        placeholder="––:––"
+        placeholder="hh:mm"
         inputMode="numeric"
         autoComplete="off"
-        selectTextOnFocus
         formatOnBlur={normalizeClockTime}
         nextFieldName={nextFieldName}
         right={

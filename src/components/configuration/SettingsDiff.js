@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import {describeSettingChanges} from '../../utils/settingsText';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -12,16 +13,18 @@ export default function SettingsDiff({
   toSettings,
   marksIncreases = true,
 }) {
+  const isCompact = useIsNarrowWindow();
   const changes = describeSettingChanges(fromSettings, toSettings);
   if (changes.length === 0) {
     return null;
   }
   return (
-    <View role="list" style={styles.list}>
+    <View role="list" style={isCompact ? styles.compactList : styles.list}>
       {changes.map(change => (
         <ChangeRow
           key={change.label}
           {...change}
+          isCompact={isCompact}
           isIncrease={marksIncreases && change.isIncrease}
         />
       ))}
@@ -29,7 +32,9 @@ export default function SettingsDiff({
   );
 }
 
-function ChangeRow({label, fromText, toText, isIncrease}) {
+function ChangeRow({label, fromText, toText, isIncrease, isCompact}) {
+  const variant = isCompact ? 'caption' : 'body';
+  const strongVariant = isCompact ? 'captionStrong' : 'bodyStrong';
   const verb = isIncrease ? 'increased' : 'changed';
   const accessibleName = fromText
     ? `${label} ${verb} from ${fromText} to ${toText}`
@@ -41,18 +46,22 @@ function ChangeRow({label, fromText, toText, isIncrease}) {
       role="listitem"
       aria-label={accessibleName}
       style={styles.row}>
-      <AppText color="textSecondary">{label}</AppText>
+      <AppText variant={variant} color="textSecondary">
+        {label}
+      </AppText>
       {isIncrease && (
         <StatusChip label="Increase" tone="warning" icon="arrow-up" />
       )}
       <View style={styles.values}>
         {fromText && (
           <>
-            <AppText color="textSecondary">{fromText}</AppText>
+            <AppText variant={variant} color="textSecondary">
+              {fromText}
+            </AppText>
             <Icon name="arrow-forward" size="sm" color="textSecondary" />
           </>
         )}
-        <AppText variant="bodyStrong">{toText}</AppText>
+        <AppText variant={strongVariant}>{toText}</AppText>
       </View>
     </View>
   );
@@ -60,6 +69,7 @@ function ChangeRow({label, fromText, toText, isIncrease}) {
 
 const styles = StyleSheet.create({
   list: {gap: spacing.sm},
+  compactList: {gap: spacing.xs},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -45,7 +45,6 @@ export default function RestoreButton({siteId, entry: {version, settings}}) {
       <Button
         compact
         variant="text"
-        icon="arrow-undo-outline"
         label="Restore"
         aria-label={`Restore version ${version}`}
         onPress={hasDraft ? () => setIsConfirming(true) : restoreSettings}

@@ -1,12 +1,20 @@
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import AppText from '../AppText';
 
 export default function SerialRow({label, serial}) {
+  const labelVariant = useIsNarrowWindow() ? 'caption' : 'body';
   return (
-    <View accessible style={styles.row}>
-      <AppText color="textSecondary">{label}</AppText>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${serial}`}
+      style={styles.row}>
+      <AppText variant={labelVariant} color="textSecondary">
+        {label}
+      </AppText>
       <AppText variant="mono" style={styles.serial}>
         {serial}
       </AppText>

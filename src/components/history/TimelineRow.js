@@ -10,7 +10,7 @@ import {formatTime} from '../../utils/time';
 import AppText from '../AppText';
 import IconTile from '../IconTile';
 import EntrySyncChip from './EntrySyncChip';
-import ReplacementCard from './ReplacementCard';
+import SerialChangeCard from './SerialChangeCard';
 import SettingsChangeCard from './SettingsChangeCard';
 
 function TimelineRow({siteId, entry, dayHeading, isLastOfDay}) {
@@ -46,7 +46,7 @@ function TimelineRow({siteId, entry, dayHeading, isLastOfDay}) {
           {entry.settings && (
             <SettingsChangeCard siteId={siteId} entry={entry} />
           )}
-          {entry.type === 'pmuReplaced' && <ReplacementCard entry={entry} />}
+          {entry.type === 'pmuReplaced' && <SerialChangeCard entry={entry} />}
         </View>
       </View>
     </View>

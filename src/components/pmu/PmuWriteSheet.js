@@ -1,10 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
+import {FAILURE_CODES} from '../../constants/failureCodes';
 import {sizes} from '../../constants/theme';
 import {WRITE_PHASES} from '../../store/pmu/writeThunks';
 import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
+import Notice from '../Notice';
 import PmuFailure from './PmuFailure';
 import PmuMessage from './PmuMessage';
 import WriteFailureActions from './WriteFailureActions';
@@ -26,6 +28,11 @@ export default function PmuWriteSheet({
   }
   const {phase, outcome, usesDevice} = attempt;
   const isCancellable = CANCELLABLE_PHASES.includes(phase);
+  // Most failures say that nothing was changed, which covers the last tap only.
+  const needsUnconfirmedReminder =
+    attempt.followsUnconfirmedWrite &&
+    outcome?.failure &&
+    outcome.failure.code !== FAILURE_CODES.unconfirmed;
 
   function renderFooter() {
     if (outcome?.failure) {
@@ -56,6 +63,12 @@ export default function PmuWriteSheet({
       dismissable={Boolean(outcome) || isCancellable}
       onDismiss={onClose}
       footer={renderFooter()}>
+      {needsUnconfirmedReminder && (
+        <Notice
+          tone="warning"
+          title="Your earlier write is still not confirmed"
+        />
+      )}
       <AttemptStatus attempt={attempt} />
     </BottomSheet>
   );

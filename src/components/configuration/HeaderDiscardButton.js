@@ -3,7 +3,7 @@ import {useState} from 'react';
 import Button from '../Button';
 import DiscardDialog from '../form/DiscardDialog';
 
-export default function DiscardDraftButton({onDiscard}) {
+export default function HeaderDiscardButton({onDiscard}) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>

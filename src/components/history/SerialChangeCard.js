@@ -1,7 +1,7 @@
 import Card from '../Card';
 import SerialRow from './SerialRow';
 
-export default function ReplacementCard({entry}) {
+export default function SerialChangeCard({entry}) {
   return (
     <Card>
       <SerialRow label="Old PMU" serial={entry.previousPmuSerial} />
