@@ -3,16 +3,13 @@ import {createEmitter} from './emitter';
 export function createFakeNetwork({isConnected = true} = {}) {
   const changes = createEmitter();
   let connectivity = isConnected;
-  let refreshCount = 0;
 
   return {
     subscribe(listener) {
       listener(connectivity);
       return changes.subscribe(listener);
     },
-    async refresh() {
-      refreshCount += 1;
-    },
+    async refresh() {},
 
     /** `false` is airplane mode; `null` is an undetermined connection. */
     setConnected(nextConnectivity) {
@@ -20,6 +17,5 @@ export function createFakeNetwork({isConnected = true} = {}) {
       changes.emit(connectivity);
     },
     isConnected: () => connectivity,
-    getRefreshCount: () => refreshCount,
   };
 }

@@ -127,6 +127,5 @@ export function createFakeTransport({network, fetch, WebSocket}) {
       closeBlockedSockets();
       modeChanges.emit(mode);
     },
-    getMode: () => mode,
   };
 }
