@@ -4,6 +4,7 @@ import {NativeModules} from 'react-native';
 // Libraries look up their native module on import. The `install…` functions in
 // this directory later give these objects their behaviour, once for each test.
 const MODULE_NAMES = [
+  'FileReaderModule',
   'NfcManager',
   'RNAsyncStorage',
   'RNCClipboard',
