@@ -1,5 +1,19 @@
 import {expect, test} from '../support/fixtures';
 
+test('Splash', async ({phone, page, captureState}) => {
+  await phone.setConditions({areStorageReadsHanging: true});
+  await page.reload();
+  await expect(page.getByRole('img', {name: 'Amptap'})).toBeVisible();
+  await captureState('launch-splash');
+});
+
+test('Release build without HTTPS', async ({phone, page, captureState}) => {
+  await phone.setConditions({isReleaseBuild: true});
+  await phone.restartApp();
+  await expect(page.getByText('No secure server address')).toBeVisible();
+  await captureState('launch-no-https-address');
+});
+
 test('First download', async ({company, phone, page, captureState}) => {
   await company.createSite();
   // The first page announces a second one, which never arrives.
