@@ -41,7 +41,7 @@ async function waitForStableDom() {
     // Paper fades backgrounds, so a new theme starts with the old one's colours.
     document
       .getAnimations()
-      .filter(animation => animation instanceof CSSTransition)
+      .filter(animation => animation instanceof window.CSSTransition)
       .forEach(transition => transition.finish());
   }
   observer.disconnect();
