@@ -1,5 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
+import {buildCustomerItem, buildSiteItem} from '../support/recordBuilders';
 import {openTab, restartApp} from '../support/renderApp';
 import {
   fillWizard,
@@ -66,6 +67,19 @@ describe('leaving the wizard', () => {
     await pressButton('Finish later');
 
     expect(screen.getByText("Couldn't save on this phone")).toBeOnTheScreen();
+  });
+
+  test("asks about the draft before opening a teammate's site for the PMU", async () => {
+    const {server} = await startNamedSetup();
+    await act(async () => {
+      server.acceptItem(buildCustomerItem());
+      server.acceptItem(buildSiteItem());
+    });
+
+    await pressButton('Open that site');
+    await pressButton('Discard setup');
+
+    expect(await findHeading('Alder Lane garage')).toBeOnTheScreen();
   });
 
   test('leaves no draft after a save', async () => {

@@ -130,6 +130,15 @@ test("refuses another site's serial when it is typed", async () => {
   ).toBeOnTheScreen();
 });
 
+test('asks before leaving with an unsaved serial', async () => {
+  await renderReplacement();
+  await typeNewSerial('PMU-C40E12');
+
+  await pressButton('Back');
+
+  expect(await findHeading('Discard changes?')).toBeOnTheScreen();
+});
+
 test('warns of a typed serial that resembles one in use', async () => {
   await renderReplacement();
 

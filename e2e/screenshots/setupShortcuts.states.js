@@ -79,7 +79,7 @@ test('Correct serial', async ({company, phone, page, captureState}) => {
   await clickButton(page, 'View site');
   await phone.setConditions({isOnline: true});
 
-  await clickButton(page, /^(Fix|Correct)/);
+  await clickButton(page, 'Fix');
   await expect(getHeading(page, 'Correct serial')).toBeVisible();
   await captureState('replace-pmu-correction');
 });

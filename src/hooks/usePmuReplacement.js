@@ -12,6 +12,7 @@ import {selectActiveSiteBySerial} from '../store/sites/siteSelectors';
 import {replacePmu} from '../store/sites/siteThunks';
 import {omitNullValues} from '../utils/omitNullValues';
 import showToast from '../utils/showToast';
+import useDiscardGuard from './useDiscardGuard';
 import usePmuWrite from './usePmuWrite';
 import useSave from './useSave';
 
@@ -30,6 +31,7 @@ export default function usePmuReplacement({siteId, outboxItemId}) {
   const [device, setDevice] = useState(null);
   const [failure, setFailure] = useState(null);
   const {runSave, saveError} = useSave();
+  const {dialogProps, disableGuard} = useDiscardGuard(device !== null);
   const {startWrite, sheetProps} = usePmuWrite({onClose: closeScreen});
 
   function chooseDevice(nextDevice) {
@@ -43,6 +45,7 @@ export default function usePmuReplacement({siteId, outboxItemId}) {
     } else {
       showToast('Saved, not yet applied', 'info');
     }
+    disableGuard();
     navigation.goBack();
   }
 
@@ -85,5 +88,6 @@ export default function usePmuReplacement({siteId, outboxItemId}) {
     saveAndApply: () => saveDevice(applySettings),
     saveWithoutDevice: () => saveDevice(() => closeScreen({})),
     sheetProps,
+    discardDialogProps: dialogProps,
   };
 }

@@ -53,9 +53,6 @@ export default function ManualSerialScreen({navigation, route}) {
           onPress={submitSerial}
         />
       }>
-      <AppText color="textSecondary">
-        A known serial opens its site. A new one starts a setup.
-      </AppText>
       <Card>
         <SerialField
           autoFocus
@@ -65,6 +62,11 @@ export default function ManualSerialScreen({navigation, route}) {
           }
         />
       </Card>
+      {text === '' && (
+        <AppText variant="caption" color="textSecondary">
+          A known serial opens its site. A new one starts a setup.
+        </AppText>
+      )}
       <SiteSuggestions
         sites={similarSites}
         onSelect={site => openDevice(site.pmuSerial)}

@@ -1,9 +1,10 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import AppText from '../components/AppText';
 import Card from '../components/Card';
 import SettingsSummary from '../components/configuration/SettingsSummary';
+import DiscardDialog from '../components/form/DiscardDialog';
 import Notice from '../components/Notice';
 import PmuWriteSheet from '../components/pmu/PmuWriteSheet';
 import NewPmuActions from '../components/replacement/NewPmuActions';
@@ -12,6 +13,7 @@ import ReplacementCard from '../components/replacement/ReplacementCard';
 import Screen from '../components/Screen';
 import SaveButtons from '../components/setup/SaveButtons';
 import {getFailureMessage} from '../constants/pmuMessages';
+import {spacing} from '../constants/theme';
 import useAnnouncement from '../hooks/useAnnouncement';
 import usePmuReplacement from '../hooks/usePmuReplacement';
 import {
@@ -29,7 +31,8 @@ const REPLACEMENT_TEXT = {
 
 const CORRECTION_TEXT = {
   title: 'Correct serial',
-  description: 'The server refused this serial. Everything else is kept.',
+  description:
+    'The server refused this serial. The site keeps its details and settings.',
   previousLabel: 'Refused PMU',
   writeLabel: 'Save and apply',
 };
@@ -64,7 +67,7 @@ export default function ReplacePmuScreen({route}) {
 
   return (
     <Screen title={text.title} footer={footer}>
-      <View>
+      <View style={styles.introduction}>
         <AppText role="heading" variant="title">
           {site.name}
         </AppText>
@@ -84,6 +87,11 @@ export default function ReplacePmuScreen({route}) {
         <SettingsSummary settings={configuration} />
       </Card>
       <PmuWriteSheet {...replacement.sheetProps} />
+      <DiscardDialog {...replacement.discardDialogProps} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: {gap: spacing.xs},
+});

@@ -22,9 +22,9 @@ export default function ReplacementCard({
         <DeviceRow label="New PMU" device={device} />
       ) : (
         <ListRow
-          left={<IconTile icon="add" tone="accent" />}
+          left={<IconTile icon="help" />}
           title="New PMU"
-          subtitle="Scan it, or enter its serial"
+          subtitle="Not scanned yet"
         />
       )}
       {device && (

@@ -46,14 +46,13 @@ export default function DeviceStep({setup}) {
 
   return (
     <WizardStep setup={setup} stepNumber={1} heading="Device" footer={footer}>
-      {offeredDraft ? (
+      {!offeredDraft && <PmuIllustration />}
+      <DeviceNotice device={setup.device} />
+      {offeredDraft && (
         <ListCard>
           <SetupDraftRow draft={offeredDraft} />
         </ListCard>
-      ) : (
-        <PmuIllustration />
       )}
-      <DeviceNotice device={setup.device} />
       <DeviceCard device={setup.device} />
       <DiscardDialog
         visible={isConfirmingReset}

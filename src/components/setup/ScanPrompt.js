@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
   prompt: {flexGrow: 1, justifyContent: 'center', gap: spacing.md},
   freeSpace: {flexGrow: 1, maxHeight: sizes.illustration.lg},
   centered: {justifyContent: 'center'},
-  text: {gap: spacing.sm},
+  text: {gap: spacing.sm, paddingBottom: spacing.sm},
 });

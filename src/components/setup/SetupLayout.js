@@ -40,7 +40,7 @@ export default function SetupLayout({
         }>
         <SerialInUseMessage
           siteId={siteId}
-          advice="Nothing was written. Open that site to change its settings."
+          advice="Open that site to change its settings."
         />
       </Screen>
     );
