@@ -48,3 +48,12 @@ test('syncs a pin at 0, 0', async ({company, phone, page}) => {
     .poll(company.fetchRecords)
     .toMatchObject({sites: [{lat: 0, lng: 0}]});
 });
+
+test("focuses an inline customer's error before the site's", async ({page}) => {
+  await clickButton(page, 'New customer');
+  await getField(page, 'Site name').fill('');
+
+  await clickButton(page, 'Save');
+
+  await expect(getField(page, 'Customer name')).toBeFocused();
+});

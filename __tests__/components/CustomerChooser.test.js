@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {openEditSite} from '../support/openEditSite';
+import {navigateTo, renderApp, restartApp} from '../support/renderApp';
 import {fillField, pressButton} from '../support/userActions';
 import {waitForAcceptedItems} from '../support/waitForAcceptedItems';
 
@@ -83,4 +84,19 @@ test('asks for another customer when a teammate deletes the chosen one', async (
   expect(
     await screen.findByText('Mei Lin was deleted. Choose another customer.'),
   ).toBeOnTheScreen();
+});
+
+test("keeps a half-typed customer in the wizard's draft over a restart", async () => {
+  const device = {serial: 'PMU-C41D07', reading: null};
+  const {services} = await renderApp();
+  await navigateTo('NewSetup', {device});
+  await pressButton('Next');
+  await pressButton('New customer');
+  await fillField('Phone', '07');
+
+  await restartApp(services);
+  await navigateTo('NewSetup', {device});
+  await pressButton('Resume setup');
+
+  expect(await screen.findByLabelText('Phone')).toHaveDisplayValue('07');
 });

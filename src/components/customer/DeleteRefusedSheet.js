@@ -13,7 +13,7 @@ import ListCard from '../ListCard';
 import CustomerSiteRow from './CustomerSiteRow';
 
 const TITLE = getSyncErrorMessage('customer_has_active_sites').title;
-const MAX_LISTED_SITE_COUNT = 4;
+const MAX_LISTED_SITE_COUNT = 3;
 
 /** Leads to the `activeSites` that keep a customer from being deleted. */
 export default function DeleteRefusedSheet({visible, activeSites, onDismiss}) {
@@ -27,11 +27,7 @@ export default function DeleteRefusedSheet({visible, activeSites, onDismiss}) {
   }
 
   return (
-    <BottomSheet
-      visible={visible}
-      label={TITLE}
-      onDismiss={onDismiss}
-      footer={<Button variant="outlined" label="Close" onPress={onDismiss} />}>
+    <BottomSheet visible={visible} label={TITLE} onDismiss={onDismiss}>
       <View style={styles.message}>
         <IconTile icon="home" tone="warning" size="lg" />
         <AppText centered role="heading" variant="heading">
@@ -52,6 +48,7 @@ export default function DeleteRefusedSheet({visible, activeSites, onDismiss}) {
           and {unlistedCount} more, listed under Sites
         </AppText>
       )}
+      <Button variant="outlined" label="Close" onPress={onDismiss} />
     </BottomSheet>
   );
 }

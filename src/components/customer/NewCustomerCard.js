@@ -10,7 +10,7 @@ export default function NewCustomerCard({form, onCancel, onSelectDuplicate}) {
   return (
     <Card>
       <View style={styles.header}>
-        <AppText role="heading" variant="heading" style={styles.title}>
+        <AppText role="heading" variant="heading">
           New customer
         </AppText>
         <Button
@@ -34,9 +34,10 @@ const styles = StyleSheet.create({
   // The negative margins align the button's label with the card's padding.
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     marginVertical: -spacing.sm,
     marginRight: -spacing.md,
   },
-  title: {flex: 1},
 });

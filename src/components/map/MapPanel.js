@@ -23,7 +23,7 @@ function getPlaceholder({pins, isConfigured, isOffline}) {
     return {
       icon: 'location-outline',
       title: 'No location',
-      body: 'Pins come from “Use my location”',
+      body: 'No pin has been saved',
     };
   }
   const body =
