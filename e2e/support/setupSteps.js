@@ -1,6 +1,6 @@
-export function clickButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
+import {clickButton} from './accountActions';
+
+export {clickButton};
 
 export function getField(page, name) {
   return page.getByRole('textbox', {name, exact: true});
