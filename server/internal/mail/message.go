@@ -52,7 +52,7 @@ func newResetContent(email, link string) content {
 		ButtonLabel: "Choose a new password",
 		Link:        link,
 		Validity:    "This link works once and expires in 1 hour.",
-		Footnote:    "Didn’t ask for this? You can ignore this email. Your password stays the same.",
+		Footnote:    "Not you? You can ignore this email. Your password stays the same.",
 	}
 }
 
