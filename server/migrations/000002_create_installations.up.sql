@@ -1,5 +1,9 @@
 -- Phones choose these records' ids, so each key starts with the company: an id
 -- can neither collide with another company's record nor reveal that it exists.
+--
+-- The change feed's indexes have a condition that is always true. It reserves
+-- them for queries on updated_at: while a table is small, the planner would
+-- also choose them for lookups by id, and then scan the whole company.
 
 CREATE TABLE customers (
     company_id text NOT NULL REFERENCES companies,
@@ -19,7 +23,7 @@ CREATE TABLE customers (
     CHECK ((deleted_at IS NULL) = (address <> '')),
     CHECK (deleted_at IS NULL OR num_nonnulls(phone, email, lat, lng, notes) = 0)
 );
-CREATE INDEX ON customers (company_id, updated_at);
+CREATE INDEX ON customers (company_id, updated_at) WHERE updated_at IS NOT NULL;
 
 CREATE TABLE pmus (
     company_id                   text NOT NULL REFERENCES companies,
@@ -31,7 +35,7 @@ CREATE TABLE pmus (
     updated_at                   timestamptz NOT NULL,
     PRIMARY KEY (company_id, serial)
 );
-CREATE INDEX ON pmus (company_id, updated_at);
+CREATE INDEX ON pmus (company_id, updated_at) WHERE updated_at IS NOT NULL;
 
 CREATE TABLE sites (
     company_id                 text NOT NULL,
@@ -59,7 +63,7 @@ CREATE TABLE sites (
 -- A physical PMU is on one active site, whichever company installed it.
 CREATE UNIQUE INDEX sites_active_serial_key ON sites (pmu_serial) WHERE status = 'active';
 CREATE INDEX ON sites (customer_id);
-CREATE INDEX ON sites (company_id, updated_at);
+CREATE INDEX ON sites (company_id, updated_at) WHERE updated_at IS NOT NULL;
 
 -- diff and settings are only ever sent as stored, which json does without
 -- the conversion to text that jsonb needs.
@@ -79,7 +83,7 @@ CREATE TABLE config_changes (
     FOREIGN KEY (company_id, site_id) REFERENCES sites,
     UNIQUE (site_id, to_version, company_id)
 );
-CREATE INDEX ON config_changes (company_id, updated_at);
+CREATE INDEX ON config_changes (company_id, updated_at) WHERE updated_at IS NOT NULL;
 
 ALTER TABLE sites ADD FOREIGN KEY (company_id, confirmed_configuration_id) REFERENCES config_changes;
 
@@ -104,7 +108,7 @@ CREATE TABLE configurations (
     CHECK (num_nonnulls(peak_start, peak_end) = CASE tariff_mode WHEN 'flat' THEN 0 ELSE 2 END),
     CHECK (peak_start <> peak_end)
 );
-CREATE INDEX ON configurations (company_id, updated_at);
+CREATE INDEX ON configurations (company_id, updated_at) WHERE updated_at IS NOT NULL;
 
 CREATE TABLE events (
     company_id          text NOT NULL,
@@ -125,7 +129,7 @@ CREATE TABLE events (
     PRIMARY KEY (company_id, id),
     FOREIGN KEY (company_id, site_id) REFERENCES sites
 );
-CREATE INDEX ON events (company_id, updated_at);
+CREATE INDEX ON events (company_id, updated_at) WHERE updated_at IS NOT NULL;
 
 -- The ids of applied outbox items. Never purged: a phone can repeat an item
 -- after any time offline.

@@ -43,8 +43,9 @@ const (
 			backup_reserve_pct, updated_by, created_at, updated_at
 		FROM configurations WHERE company_id = $1`
 
+	// pgx parses a json column even for a json.RawMessage, but only copies text.
 	selectConfigChanges = `
-		SELECT id, site_id, from_version, to_version, diff, settings, applied_to_device,
+		SELECT id, site_id, from_version, to_version, diff::text, settings::text, applied_to_device,
 			user_id, created_at, updated_at
 		FROM config_changes WHERE company_id = $1`
 

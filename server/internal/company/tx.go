@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
 
 	"amptap/server/internal/database"
 )
@@ -16,8 +17,8 @@ type Tx struct {
 	// ChangedAt is the updated_at of every record that the transaction changes.
 	ChangedAt time.Time
 
-	transaction pgx.Tx
-	pending     pgx.Batch
+	connection *pgxpool.Conn
+	pending    pgx.Batch
 }
 
 // Queue defers a statement to save a round trip. Queued statements run in
@@ -43,5 +44,5 @@ func QueryRow[Row any](ctx context.Context, tx *Tx, sql string, args ...any) (ro
 func (tx *Tx) flush(ctx context.Context) error {
 	batch := tx.pending
 	tx.pending = pgx.Batch{}
-	return tx.transaction.SendBatch(ctx, &batch).Close()
+	return tx.connection.SendBatch(ctx, &batch).Close()
 }

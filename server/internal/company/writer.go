@@ -6,6 +6,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -30,29 +31,43 @@ func NewWriter(pool *pgxpool.Pool, onCommit func(companyID string)) *Writer {
 // a later one was read, and a reader would miss it permanently. The row lock
 // makes the order of timestamps the order of commits.
 func (w *Writer) Write(ctx context.Context, companyID string, change func(*Tx) error) error {
-	options := pgx.TxOptions{IsoLevel: pgx.ReadCommitted}
-	err := pgx.BeginTxFunc(ctx, w.pool, options, func(transaction pgx.Tx) error {
-		tx := &Tx{CompanyID: companyID, transaction: transaction}
-		err := transaction.QueryRow(ctx, `
-			UPDATE companies
-			SET last_change_at = GREATEST(clock_timestamp(), last_change_at + interval '1 microsecond')
-			WHERE id = $1
-			RETURNING last_change_at`,
-			companyID).Scan(&tx.ChangedAt)
-		if errors.Is(err, pgx.ErrNoRows) {
-			return api.NewError(api.ErrorCodeNotFound, "company %q does not exist", companyID)
-		}
-		if err != nil {
-			return fmt.Errorf("lock company %q: %w", companyID, err)
-		}
-		if err := change(tx); err != nil {
-			return err
-		}
-		return tx.flush(ctx)
-	})
+	connection, err := w.pool.Acquire(ctx)
 	if err != nil {
+		return fmt.Errorf("acquire connection: %w", err)
+	}
+	defer connection.Release()
+
+	tx := &Tx{CompanyID: companyID, connection: connection}
+	if err := runTransaction(ctx, tx, change); err != nil {
+		// If this fails too, Release closes the connection, which rolls back.
+		connection.Exec(ctx, "ROLLBACK")
 		return err
 	}
 	w.onCommit(companyID)
 	return nil
+}
+
+// runTransaction sends BEGIN and COMMIT with their neighbouring statements.
+// pgx.Tx would spend a round trip on each, one of them holding the lock.
+func runTransaction(ctx context.Context, tx *Tx, change func(*Tx) error) error {
+	tx.Queue("BEGIN ISOLATION LEVEL READ COMMITTED")
+	locked, err := QueryRow[struct{ LastChangeAt time.Time }](ctx, tx, `
+		UPDATE companies
+		SET last_change_at = GREATEST(clock_timestamp(), last_change_at + interval '1 microsecond')
+		WHERE id = $1
+		RETURNING last_change_at`,
+		tx.CompanyID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.NewError(api.ErrorCodeNotFound, "company %q does not exist", tx.CompanyID)
+	}
+	if err != nil {
+		return fmt.Errorf("lock company %q: %w", tx.CompanyID, err)
+	}
+	tx.ChangedAt = locked.LastChangeAt
+
+	if err := change(tx); err != nil {
+		return err
+	}
+	tx.Queue("COMMIT")
+	return tx.flush(ctx)
 }

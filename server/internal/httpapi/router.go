@@ -2,6 +2,7 @@
 package httpapi
 
 import (
+	"compress/gzip"
 	"context"
 	"fmt"
 	"log/slog"
@@ -9,9 +10,9 @@ import (
 	"time"
 
 	"github.com/gin-contrib/cors"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/klauspost/compress/gzhttp"
 
 	"amptap/server/api"
 	"amptap/server/internal/auth"
@@ -21,8 +22,8 @@ import (
 	"amptap/server/internal/team"
 )
 
-// Smaller responses fit in one packet anyway.
-const minCompressedBytes = 1400
+// minCompressedBytes exempts acknowledgements, where compression saves little.
+const minCompressedBytes = 4096
 
 // Services is what the handlers call.
 type Services struct {
@@ -52,8 +53,7 @@ func NewRouter(socketCtx context.Context, services Services, corsOrigins, truste
 	if err := router.SetTrustedProxies(trustedProxies); err != nil {
 		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
 	}
-	// Compression precedes writeErrors because it sends the headers as it returns.
-	router.Use(logRequests(services.Logger), setCommonHeaders, compressResponses(), writeErrors, recoverPanics, limitRequest)
+	router.Use(logRequests(services.Logger), setCommonHeaders, writeErrors, recoverPanics, limitRequest)
 	router.NoRoute(handle(func(*gin.Context) error { return api.NewError(api.ErrorCodeNotFound, "no such route") }))
 
 	h := &handlers{Services: services, limits: newRateLimits()}
@@ -87,12 +87,12 @@ func NewRouter(socketCtx context.Context, services Services, corsOrigins, truste
 	leads.PATCH("/:id", handle(requireMemberID), handle(h.changeMemberRole))
 	leads.DELETE("/:id", handle(requireMemberID), handle(h.removeMember))
 
-	return router, nil
-}
-
-func compressResponses() gin.HandlerFunc {
-	return gzip.Gzip(gzip.BestSpeed,
-		gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPaths([]string{"/outbox", "/realtime", "/assets"}))
+	compress, err := gzhttp.NewWrapper(
+		gzhttp.MinSize(minCompressedBytes), gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return compress(router), nil
 }
 
 func allowOrigins(origins []string) gin.HandlerFunc {
