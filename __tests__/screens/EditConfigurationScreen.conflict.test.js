@@ -3,10 +3,10 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {createFakePmu} from '../../dev/fakes/fakePmu';
 import {
   applyLive,
-  findHeading,
   openEditor,
   renderChangedEditor,
 } from '../support/configurationActions';
+import {findHeading} from '../support/setupActions';
 import {setConnected} from '../support/siteScenarios';
 import {pressButton} from '../support/userActions';
 

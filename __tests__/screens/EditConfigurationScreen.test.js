@@ -1,14 +1,15 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 
 import {createFakePmu} from '../../dev/fakes/fakePmu';
 import {
   applyLive,
-  findHeading,
   openEditor,
   renderChangedEditor,
   renderEditor,
 } from '../support/configurationActions';
 import {findTabBar, restartApp} from '../support/renderApp';
+import {findHeading} from '../support/setupActions';
 import {fillField, pressButton} from '../support/userActions';
 
 describe('the list of changes', () => {
@@ -31,7 +32,7 @@ describe('the list of changes', () => {
       1000,
     );
 
-    expect(screen.getByText('2 changes · scroll for all')).toBeVisible();
+    expect(screen.getByText('2 changes in all')).toBeVisible();
   });
 
   test('does not mark a decrease', async () => {
@@ -165,6 +166,18 @@ describe('the draft', () => {
       await screen.findByText("Couldn't keep a draft on this phone"),
     ).toBeVisible();
   });
+});
+
+// The Jest preset's window has a font scale of 2.
+test('reduces the footer to one button when the keyboard leaves no room', async () => {
+  await renderChangedEditor();
+
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 300}}),
+  );
+
+  expect(screen.getByRole('button', {name: 'Show changes'})).toBeVisible();
+  expect(screen.queryByRole('button', {name: 'Apply live'})).toBeNull();
 });
 
 test('Back leaves an unchanged form without asking', async () => {

@@ -1,10 +1,11 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {decommissionSite} from '../../src/store/sites/siteThunks';
-import {findHeading, openEditor} from '../support/configurationActions';
+import {openEditor} from '../support/configurationActions';
 import {buildApiError} from '../support/createFakeApi';
 import {buildReading} from '../support/recordBuilders';
 import {dispatchAction, navigateTo, restartApp} from '../support/renderApp';
+import {findHeading} from '../support/setupActions';
 import {renderAppWithSite, setConnected} from '../support/siteScenarios';
 import {fillField, pressButton} from '../support/userActions';
 

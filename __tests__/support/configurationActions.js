@@ -1,10 +1,7 @@
-import {act, screen} from '@testing-library/react-native';
-
 import {navigateTo} from './renderApp';
+import {presentTag} from './setupActions';
 import {renderAppWithSite, SITE_ID} from './siteScenarios';
 import {fillField, pressButton} from './userActions';
-
-export const findHeading = name => screen.findByRole('heading', {name});
 
 export function openEditor() {
   return navigateTo('EditConfiguration', {siteId: SITE_ID});
@@ -22,10 +19,6 @@ export async function renderChangedEditor() {
   const app = await renderEditor();
   await fillField('Max load', '40');
   return app;
-}
-
-export async function presentTag(services, tag, tapOptions) {
-  await act(async () => services.nfc.presentTag(tag, tapOptions));
 }
 
 export async function applyLive(services, tag, tapOptions) {

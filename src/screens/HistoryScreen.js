@@ -26,7 +26,6 @@ export default function HistoryScreen({route}) {
     <Screen title="History" scrollable={false}>
       <ScreenList
         {...refreshProps}
-        tabIndex={0}
         data={rows}
         renderItem={({item: {entry, dayHeading, isLastOfDay}}) => (
           <TimelineRow

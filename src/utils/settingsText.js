@@ -18,7 +18,7 @@ const SETTING_ROWS = [
 ];
 
 /** Returns "40 A". */
-export function formatLimit(limitName, value) {
+function formatLimit(limitName, value) {
   return `${value} ${LIMITS[limitName].unit}`;
 }
 

@@ -3,11 +3,10 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {createFakePmu} from '../../../dev/fakes/fakePmu';
 import {
   applyLive,
-  findHeading,
-  presentTag,
   renderChangedEditor,
   renderEditor,
 } from '../../support/configurationActions';
+import {findHeading, presentTag} from '../../support/setupActions';
 import {pressButton} from '../../support/userActions';
 
 /** A teammate applies the current settings, and this phone is not notified. */

@@ -4,12 +4,17 @@ import {createFakePmu} from '../../../dev/fakes/fakePmu';
 import {createBlankTag, createNonNdefTag} from '../../../dev/fakes/fakeTags';
 import {
   applyLive,
-  findHeading,
-  presentTag,
   renderChangedEditor,
 } from '../../support/configurationActions';
+import {buildCustomerItem, buildSiteItem} from '../../support/recordBuilders';
 import {findTabBar} from '../../support/renderApp';
-import {pressButton} from '../../support/userActions';
+import {
+  fillLimits,
+  findHeading,
+  presentTag,
+  startSetup,
+} from '../../support/setupActions';
+import {fillField, pressButton} from '../../support/userActions';
 
 const createSitePmu = options => createFakePmu({deviceVersion: 3, ...options});
 
@@ -125,4 +130,45 @@ test('leaves the form of a site that was decommissioned', async () => {
   await pressButton('Back to the site');
 
   expect(await findTabBar()).toBeOnTheScreen();
+});
+
+describe('in a new setup', () => {
+  /** Taps the PMU after a teammate's `item` arrived during the wait for it. */
+  async function writeSetupAfter(item) {
+    const {server, services, pmu} = await startSetup({
+      items: [buildCustomerItem()],
+    });
+    await pressButton('Next');
+    await pressButton('Choose customer');
+    await pressButton(/^Priya Raman/);
+    await fillField('Site name', 'Orchard House');
+    await pressButton('Use the billing address');
+    await pressButton('Next');
+    await fillLimits();
+    await pressButton('Save');
+    await act(async () => server.acceptItem(item));
+    await presentTag(services, pmu);
+  }
+
+  test('returns to the customer step if the customer was deleted', async () => {
+    await writeSetupAfter({
+      kind: 'deleteCustomer',
+      payload: {customerId: 'customer-1'},
+    });
+    await findHeading('The customer was deleted');
+
+    await pressButton('Choose a customer');
+
+    expect(await findHeading('Customer and site')).toBeOnTheScreen();
+  });
+
+  test('opens the site that has taken the serial', async () => {
+    await writeSetupAfter(buildSiteItem());
+    await findHeading('This PMU is already on a site');
+
+    await pressButton('Open that site');
+    await pressButton('Discard setup');
+
+    expect(await findHeading('Alder Lane garage')).toBeOnTheScreen();
+  });
 });

@@ -5,11 +5,10 @@ import {createFakePmu} from '../../../dev/fakes/fakePmu';
 import {tokenRefused} from '../../../src/store/auth/authSlice';
 import {
   applyLive,
-  findHeading,
-  presentTag,
   renderChangedEditor,
 } from '../../support/configurationActions';
 import {dispatchAction} from '../../support/renderApp';
+import {findHeading, presentTag} from '../../support/setupActions';
 import {pressButton} from '../../support/userActions';
 
 const createSitePmu = () => createFakePmu({deviceVersion: 3});

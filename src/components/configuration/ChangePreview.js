@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
 import {spacing} from '../../constants/theme';
-import useIsKeyboardVisible from '../../hooks/useIsKeyboardVisible';
 import formatCount from '../../utils/formatCount';
 import {describeSettingChanges} from '../../utils/settingsText';
 import AppText from '../AppText';
@@ -12,9 +11,12 @@ const MAX_WINDOW_HEIGHT_RATIO = 0.24;
 const MAX_WINDOW_HEIGHT_RATIO_WITH_KEYBOARD = 0.07;
 
 /** A SettingsDiff for a fixed footer: it scrolls rather than cover the form. */
-export default function ChangePreview({fromSettings, toSettings}) {
+export default function ChangePreview({
+  fromSettings,
+  toSettings,
+  isKeyboardVisible,
+}) {
   const {height: windowHeight, fontScale} = useWindowDimensions();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const [contentHeight, setContentHeight] = useState(0);
   const heightRatio = isKeyboardVisible
     ? MAX_WINDOW_HEIGHT_RATIO_WITH_KEYBOARD
@@ -30,7 +32,7 @@ export default function ChangePreview({fromSettings, toSettings}) {
     <>
       {contentHeight > maxHeight && (
         <AppText variant="captionStrong">
-          {formatCount(changeCount, 'change')} · scroll for all
+          {formatCount(changeCount, 'change')} in all
         </AppText>
       )}
       <ScrollView

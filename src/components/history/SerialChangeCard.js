@@ -1,11 +1,11 @@
-import Card from '../Card';
+import EntryCard from './EntryCard';
 import SerialRow from './SerialRow';
 
 export default function SerialChangeCard({entry}) {
   return (
-    <Card>
+    <EntryCard>
       <SerialRow label="Old PMU" serial={entry.previousPmuSerial} />
       <SerialRow label="New PMU" serial={entry.pmuSerial} />
-    </Card>
+    </EntryCard>
   );
 }

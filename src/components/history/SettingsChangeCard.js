@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
-import Card from '../Card';
 import SettingsDiff from '../configuration/SettingsDiff';
 import StatusChip from '../StatusChip';
+import EntryCard from './EntryCard';
 import RestoreButton from './RestoreButton';
 import SerialRow from './SerialRow';
 
@@ -18,7 +18,7 @@ const SAVED_CHIP = {label: 'Saved without device', tone: 'info', icon: 'radio'};
 export default function SettingsChangeCard({siteId, entry}) {
   const isFirstVersion = entry.type === 'created';
   return (
-    <Card contentStyle={styles.content}>
+    <EntryCard>
       {isFirstVersion && <SerialRow label="PMU" serial={entry.pmuSerial} />}
       <SettingsDiff
         fromSettings={isFirstVersion ? null : getPreviousSettings(entry)}
@@ -29,7 +29,7 @@ export default function SettingsChangeCard({siteId, entry}) {
         <StatusChip {...(entry.appliedToDevice ? APPLIED_CHIP : SAVED_CHIP)} />
         <RestoreButton siteId={siteId} entry={entry} />
       </View>
-    </Card>
+    </EntryCard>
   );
 }
 
@@ -42,7 +42,6 @@ function getPreviousSettings({settings, diff}) {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: spacing.sm},
   result: {
     flexDirection: 'row',
     flexWrap: 'wrap',
