@@ -11,6 +11,7 @@ import Serial from '../Serial';
 import PmuStatusChip from '../site/PmuStatusChip';
 import SiteStatusChip from '../site/SiteStatusChip';
 import SyncBadge from '../site/SyncBadge';
+import SplitRow from '../SplitRow';
 
 // Below this width, at the default text size, the badge moves under the name.
 const MIN_NAME_WIDTH = 120;
@@ -30,25 +31,25 @@ function InstallationRow({siteId, onPress}) {
       onPress={() => onPress(siteId)}
       contentStyle={styles.content}>
       <View>
-        <View style={[styles.row, styles.topRow]}>
+        <SplitRow style={styles.topRow}>
           <AppText
             variant="heading"
             style={[styles.name, {flexBasis: MIN_NAME_WIDTH * fontScale}]}>
             {summary.name}
           </AppText>
           <SyncBadge siteId={siteId} />
-        </View>
+        </SplitRow>
         <AppText color="textSecondary" numberOfLines={1}>
           {summary.customerName}
         </AppText>
       </View>
-      <View style={styles.row}>
+      <SplitRow>
         <Serial serial={summary.pmuSerial} />
-        <View style={styles.row}>
+        <SplitRow>
           {summary.hasPmuFault && <PmuStatusChip status="fault" />}
           <SiteStatusChip status={summary.status} />
-        </View>
-      </View>
+        </SplitRow>
+      </SplitRow>
     </Card>
   );
 }
@@ -70,15 +71,6 @@ function describeSite(summary) {
 
 const styles = StyleSheet.create({
   content: {gap: spacing.sm},
-  row: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
   topRow: {alignItems: 'flex-start'},
   name: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,10 +1,10 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {spacing} from '../../constants/theme';
 import {selectCustomerName} from '../../store/sites/siteSummary';
 import AppText from '../AppText';
 import SettingsDiff from '../configuration/SettingsDiff';
+import SplitRow from '../SplitRow';
 import describeChangeFields from './describeChangeFields';
 
 /** The values that the outbox item `item` carries. */
@@ -22,21 +22,15 @@ export default function ChangeDetails({item}) {
     );
   }
   return describeChangeFields(item, customerName).map(({label, text}) => (
-    <View key={label} accessible style={styles.row}>
+    <SplitRow key={label} accessible>
       <AppText color="textSecondary">{label}</AppText>
       <AppText variant="bodyStrong" numberOfLines={3} style={styles.value}>
         {text}
       </AppText>
-    </View>
+    </SplitRow>
   ));
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
   value: {flexShrink: 1},
 });

@@ -1,13 +1,13 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {spacing} from '../../constants/theme';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import {selectReportedPmu} from '../../store/sites/siteDetailSelectors';
 import {formatRelativeTime} from '../../utils/time';
 import AppText from '../AppText';
 import Notice from '../Notice';
 import PmuStatusChip from '../site/PmuStatusChip';
+import SplitRow from '../SplitRow';
 
 const STALE_AFTER_MS = 24 * 60 * 60 * 1000;
 
@@ -18,7 +18,7 @@ export default function LastReading({site}) {
   return (
     <>
       <View>
-        <View style={styles.row}>
+        <SplitRow>
           <AppText role="heading" variant="heading">
             Live info
           </AppText>
@@ -28,7 +28,7 @@ export default function LastReading({site}) {
               stale={now - Date.parse(site.lastReadAt) > STALE_AFTER_MS}
             />
           )}
-        </View>
+        </SplitRow>
         <AppText variant="caption" color="textSecondary">
           {pmu
             ? `Read ${formatRelativeTime(site.lastReadAt)} · Firmware ${pmu.firmware ?? 'Unknown'}`
@@ -46,13 +46,3 @@ export default function LastReading({site}) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-});

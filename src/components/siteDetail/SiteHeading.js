@@ -6,6 +6,7 @@ import {selectReportedPmu} from '../../store/sites/siteDetailSelectors';
 import AppText from '../AppText';
 import CopyableSerial from '../CopyableSerial';
 import SiteStatusChip from '../site/SiteStatusChip';
+import SplitRow from '../SplitRow';
 
 // A longer name takes more than two lines of the large title at 320 points.
 const MAX_LARGE_TITLE_LENGTH = 32;
@@ -23,22 +24,15 @@ export default function SiteHeading({site}) {
         variant={isNameLong ? 'title' : 'largeTitle'}>
         {site.name}
       </AppText>
-      <View style={styles.row}>
+      <SplitRow style={styles.serialRow}>
         <CopyableSerial serial={site.pmuSerial} model={model} />
         <SiteStatusChip status={site.status} />
-      </View>
+      </SplitRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    // The serial's touch target is taller than its text.
-    marginVertical: -spacing.sm,
-  },
+  // The serial's touch target is taller than its text.
+  serialRow: {marginVertical: -spacing.sm},
 });
