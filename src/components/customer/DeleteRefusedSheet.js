@@ -27,7 +27,18 @@ export default function DeleteRefusedSheet({visible, activeSites, onDismiss}) {
   }
 
   return (
-    <BottomSheet visible={visible} label={TITLE} onDismiss={onDismiss}>
+    <BottomSheet
+      visible={visible}
+      label={TITLE}
+      onDismiss={onDismiss}
+      footer={
+        <Button
+          variant="outlined"
+          label="Close"
+          onPress={onDismiss}
+          style={styles.closeButton}
+        />
+      }>
       <View style={styles.message}>
         <IconTile icon="home" tone="warning" size="lg" />
         <AppText centered role="heading" variant="heading">
@@ -48,11 +59,11 @@ export default function DeleteRefusedSheet({visible, activeSites, onDismiss}) {
           and {unlistedCount} more, listed under Sites
         </AppText>
       )}
-      <Button variant="outlined" label="Close" onPress={onDismiss} />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   message: {alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs},
+  closeButton: {marginTop: spacing.sm},
 });
