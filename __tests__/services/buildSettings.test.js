@@ -17,3 +17,11 @@ test('reads a blank MAPBOX_ACCESS_TOKEN as no token', () => {
 
   expect(readBuildSettings().mapboxAccessToken).toBe('');
 });
+
+test('reads PRIVACY_POLICY_URL', () => {
+  Config.PRIVACY_POLICY_URL = 'https://firm.example/privacy';
+
+  expect(readBuildSettings().appConfig.privacyPolicyUrl).toBe(
+    'https://firm.example/privacy',
+  );
+});

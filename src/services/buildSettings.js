@@ -13,6 +13,7 @@ export function readBuildSettings() {
       apiUrl: readSetting('API_URL').replace(/\/+$/, ''),
       appVersion: version,
       isReleaseBuild: !__DEV__,
+      privacyPolicyUrl: readSetting('PRIVACY_POLICY_URL'),
     },
     mapboxAccessToken: readSetting('MAPBOX_ACCESS_TOKEN'),
   };
