@@ -1,7 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
-import {deleteCustomer} from '../../src/store/customers/customerThunks';
-import {dispatchAction, restartApp} from '../support/renderApp';
+import {
+  deleteCustomer,
+  updateCustomer,
+} from '../../src/store/customers/customerThunks';
+import {dispatchAction, navigateTo, restartApp} from '../support/renderApp';
 import {
   causeConflict,
   rejectChanges,
@@ -32,6 +35,16 @@ it('does not repeat a conflict that Site detail shows', async () => {
 
   await screen.findByText('Failed');
   expect(screen.queryByText(CONFLICT_TOAST)).not.toBeOnTheScreen();
+});
+
+it('does not repeat a rejection that Customer detail shows', async () => {
+  rejectChanges(await renderAppWithSite(), 'validation_failed');
+  await navigateTo('CustomerDetail', {customerId: 'customer-1'});
+
+  await dispatchAction(updateCustomer('customer-1', {notes: 'Side gate'}));
+
+  await screen.findByText(/Some details were not accepted/);
+  expect(screen.queryByText(/^Change not accepted:/)).not.toBeOnTheScreen();
 });
 
 it('does not report a stored conflict again after a restart', async () => {

@@ -42,6 +42,8 @@ function isOnScreen({isConflict, payload}, rootNavigation) {
       return route.params.siteId === payload.siteId;
     case 'EditConfiguration':
       return route.params.siteId === payload.siteId && isConflict;
+    case 'CustomerDetail':
+      return route.params.customerId === payload.customerId && !payload.siteId;
     default:
       return false;
   }
