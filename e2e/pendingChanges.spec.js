@@ -1,11 +1,8 @@
 import {getRow} from './support/customerSteps';
 import {expect, test} from './support/fixtures';
+import {getVisibleText} from './support/pageActions';
 import {clickButton} from './support/setupSteps';
-import {
-  getVisibleText,
-  openPendingChanges,
-  setUpSite,
-} from './support/siteSteps';
+import {openPendingChanges, setUpSite} from './support/siteSteps';
 
 test('corrects a rejected new site without retyping it', async ({
   company,

@@ -1,12 +1,8 @@
 import {getRow} from './support/customerSteps';
 import {expect, test} from './support/fixtures';
+import {getVisibleText} from './support/pageActions';
 import {clickButton, getField, setUpPmu} from './support/setupSteps';
-import {
-  changeMaxLoad,
-  closeSite,
-  getVisibleText,
-  openSite,
-} from './support/siteSteps';
+import {changeMaxLoad, closeSite, openSite} from './support/siteSteps';
 
 test('moves a decommissioned site to Past and frees its serial', async ({
   company,

@@ -1,6 +1,6 @@
 import {expect, test} from '../support/fixtures';
+import {getVisibleText} from '../support/pageActions';
 import {clickButton} from '../support/setupSteps';
-import {getVisibleText} from '../support/siteSteps';
 
 test('Installations of the demo firm', async ({
   company,

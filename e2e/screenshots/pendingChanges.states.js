@@ -1,10 +1,10 @@
 import {getRow} from '../support/customerSteps';
 import {expect, test} from '../support/fixtures';
+import {getVisibleText} from '../support/pageActions';
 import {clickButton} from '../support/setupSteps';
 import {
   changeMaxLoad,
   closeSite,
-  getVisibleText,
   openPendingChanges,
   openSite,
   setUpSite,

@@ -1,11 +1,7 @@
 import {expect, test} from '../support/fixtures';
+import {getVisibleText} from '../support/pageActions';
 import {clickButton, getField} from '../support/setupSteps';
-import {
-  changeMaxLoad,
-  closeSite,
-  getVisibleText,
-  openSite,
-} from '../support/siteSteps';
+import {changeMaxLoad, closeSite, openSite} from '../support/siteSteps';
 
 const LONG_SITE_NAME =
   'Redcliffe Wharf underground car park and EV charging bays';

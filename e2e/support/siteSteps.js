@@ -8,11 +8,6 @@ import {
   scanTag,
 } from './setupSteps';
 
-/** Screens under the top one stay in the DOM, hidden. */
-export function getVisibleText(page, text) {
-  return page.getByText(text, {exact: true}).filter({visible: true});
-}
-
 /** Starts on Installations. The search brings any row of a long list into view. */
 export async function openSite(page, siteName) {
   await page.getByRole('searchbox').fill(siteName);
