@@ -1,5 +1,6 @@
 import AppVersion from '../components/account/AppVersion';
 import BadgeLegend from '../components/account/BadgeLegend';
+import PrivacyPolicyLink from '../components/account/PrivacyPolicyLink';
 import IconTile from '../components/IconTile';
 import ListCard from '../components/ListCard';
 import ListRow from '../components/ListRow';
@@ -55,6 +56,7 @@ export default function HelpTopicsScreen() {
           ))}
         </ListCard>
       </Section>
+      <PrivacyPolicyLink />
       <AppVersion />
     </Screen>
   );

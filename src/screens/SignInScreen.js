@@ -66,9 +66,11 @@ export default function SignInScreen({navigation}) {
         onPress={openResetPassword}
       />
       <View style={styles.inviteHint}>
-        <AppText centered variant="caption" color="textSecondary">
-          No account? Ask your lead for an invite.
-        </AppText>
+        {!errorCode && (
+          <AppText centered variant="caption" color="textSecondary">
+            No account? Ask your lead for an invite.
+          </AppText>
+        )}
       </View>
     </LaunchLayout>
   );
