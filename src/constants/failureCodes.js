@@ -19,4 +19,6 @@ export const FAILURE_CODES = Object.freeze({
   /** A pull explained the PMU's version; the next tap can write. */
   siteRefreshed: 'siteRefreshed',
   storageFailed: 'storageFailed',
+  /** A queued change hides a newer configuration until the server refuses it. */
+  syncRequired: 'syncRequired',
 });

@@ -1,3 +1,5 @@
+import {getSyncErrorMessage} from './syncErrorMessages';
+
 export const NFC_PROMPTS = Object.freeze({
   waiting: 'Hold phone near the PMU',
   writing: 'Keep holding. Writing the settings…',
@@ -87,10 +89,11 @@ export const PMU_MESSAGES = Object.freeze({
     title: 'Site brought up to date',
     body: 'This phone had an older record of the PMU. Nothing was written yet: tap again to apply.',
   },
-  storageFailed: {
-    title: "Couldn't save on this phone",
-    body: 'Free up some storage space and try again.',
+  syncRequired: {
+    title: 'Sync this site first',
+    body: 'Another installer changed it while your earlier change was waiting. Nothing was written. Check your connection and try again.',
   },
+  storageFailed: getSyncErrorMessage('storageFailed'),
 });
 
 /** Returns `{title, body}` for `failure`, naming its serials or versions. */

@@ -137,3 +137,31 @@ test('stores no draft for an unchanged form', async () => {
 
   expect(phone.select(selectConfigurationDraft, SITE_ID)).toBeUndefined();
 });
+
+describe("when a change that awaits a retry hides a teammate's", () => {
+  async function applyHiddenChange() {
+    const {phone, server} = await startStore();
+    const restoreServer = server.failRequests('sendOutboxItem');
+    await saveMaxLoad(phone);
+    server.changeConfiguration(SITE_ID, {maxLoadAmps: 16}, 4);
+    await advanceTime();
+    restoreServer();
+    const pmu = createFakePmu({deviceVersion: 4});
+    const {failure} = await phone.applyPending(SITE_ID, pmu);
+    await advanceTime();
+    return {phone, pmu, failure};
+  }
+
+  test('applying it writes nothing', async () => {
+    const {pmu, failure} = await applyHiddenChange();
+
+    expect(failure.code).toBe('syncRequired');
+    expect(pmu.getWriteCount()).toBe(0);
+  });
+
+  test('applying it brings the conflict forward', async () => {
+    const {phone} = await applyHiddenChange();
+
+    expect(phone.getSyncState(SITE_ID)).toBe('failed');
+  });
+});

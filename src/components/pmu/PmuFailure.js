@@ -28,6 +28,7 @@ const APPEARANCES = {
     tone: 'warning',
   },
   [FAILURE_CODES.siteRefreshed]: {icon: 'sync-outline', tone: 'info'},
+  [FAILURE_CODES.syncRequired]: {icon: 'sync-outline', tone: 'warning'},
   [FAILURE_CODES.tagLost]: {icon: 'unlink-outline', tone: 'warning'},
   [FAILURE_CODES.tagReadOnly]: {icon: 'lock-closed-outline', tone: 'error'},
   [FAILURE_CODES.timeout]: {icon: 'time-outline', tone: 'warning'},

@@ -38,3 +38,19 @@ export const selectBlockingItem = (state, itemId) =>
 /** How many other changes are discarded together with `item`. */
 export const selectDependentChangeCount = (state, item) =>
   findDependentItems(selectPendingChanges(state), item).length;
+
+/** Whether the server has left the base of the site's queued configuration. */
+export function selectIsQueuedConfigurationStale(state, siteId) {
+  const item = selectOutboxItems(state).find(
+    ({kind, payload}) =>
+      kind === 'saveConfiguration' && payload.siteId === siteId,
+  );
+  const serverConfiguration = state.tables.configurations[siteId];
+  if (!item || !serverConfiguration) {
+    return false;
+  }
+  // The server's configuration is the item's own if only the response was lost.
+  return ![item.payload.baseConfigurationId, item.id].includes(
+    serverConfiguration.id,
+  );
+}

@@ -3,6 +3,7 @@ import PmuError from '../../pmu/PmuError';
 import {enqueueOutboxItems} from '../outbox/outboxItems';
 import {commitRows} from '../persistence/commitRows';
 import {deleteRow, putRow} from '../persistence/tables';
+import {syncRequested} from '../sync/syncSlice';
 
 // Each thunk stores one stage of a SettingsChange in one storage write.
 
@@ -48,6 +49,9 @@ function commitIfAllowed(change, buildRowChanges) {
         return failure ? change.buildDraftRows(state) : buildRowChanges(state);
       }),
     );
+    if (failure?.code === FAILURE_CODES.syncRequired) {
+      dispatch(syncRequested());
+    }
     if (failure) {
       throw new PmuError(failure.code, failure);
     }

@@ -10,6 +10,7 @@ import {
 } from '../drafts/configurationDraftRows';
 import {selectIsBaseCurrent} from '../drafts/draftSelectors';
 import {enqueueOutboxItems} from '../outbox/outboxItems';
+import {selectIsQueuedConfigurationStale} from '../outbox/outboxSelectors';
 import {selectSiteById} from '../records/recordSelectors';
 import {selectIsPendingDevice} from '../sites/syncStateSelectors';
 
@@ -90,6 +91,9 @@ function describeTarget(base) {
 function findBaseFailure(state, base) {
   if (selectSiteById(state, base.siteId)?.status !== 'active') {
     return {code: FAILURE_CODES.siteDecommissioned};
+  }
+  if (selectIsQueuedConfigurationStale(state, base.siteId)) {
+    return {code: FAILURE_CODES.syncRequired};
   }
   return selectIsBaseCurrent(state, base)
     ? null
