@@ -1,3 +1,4 @@
+import {createFakePmu} from '../../../dev/fakes/fakePmu';
 import {selectPendingChanges} from '../../../src/store/outbox/outboxSelectors';
 import {updateSite} from '../../../src/store/sites/siteThunks';
 import {syncRequested} from '../../../src/store/sync/syncSlice';
@@ -136,4 +137,19 @@ test.each([
   await advanceTime();
 
   expect(server.api.sendOutboxItem).toHaveBeenCalledTimes(2);
+});
+
+test('keeps retrying a write attempt past the end of the schedule', async () => {
+  const {phone, server} = await startStore();
+  const restoreServer = server.failRequests('sendOutboxItem');
+  const pmu = createFakePmu({deviceVersion: 3});
+  await phone.applyLive(SITE_ID, {maxLoadAmps: 40}, pmu, {
+    leavesAt: 'reconnect',
+  });
+  await advanceTime(HOUR_MS);
+
+  restoreServer();
+  await advanceTime(HOUR_MS);
+
+  expect(server.acceptedItems).toMatchObject([{kind: 'recordPmuWriteAttempt'}]);
 });

@@ -1,4 +1,4 @@
-import {ITEM_STATUSES} from './outboxItems';
+import {isUserChange, ITEM_STATUSES} from './outboxItems';
 
 const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;
@@ -11,15 +11,18 @@ const RETRY_DELAYS_MS = [
   30 * MINUTE_MS,
 ];
 
-/** Returns `item` after one more failed attempt at `now`. */
+/**
+ * Returns `item` after one more failed attempt at `now`. Only the installer's
+ * own changes run out of retries: no screen offers Retry for the other kinds.
+ */
 export function addFailedAttempt(item, now) {
-  const delayMs = RETRY_DELAYS_MS[item.attempts];
-  const hasRetry = delayMs !== undefined;
+  const attempts = item.attempts + 1;
+  const hasRetry = attempts <= RETRY_DELAYS_MS.length || !isUserChange(item);
   return {
     ...item,
-    attempts: item.attempts + 1,
+    attempts,
     status: hasRetry ? ITEM_STATUSES.queued : ITEM_STATUSES.failed,
-    nextAttemptAt: hasRetry ? now + delayMs : null,
+    nextAttemptAt: hasRetry ? now + getRetryDelayMs(attempts) : null,
   };
 }
 
@@ -29,6 +32,10 @@ export function getRemainingDelayMs(item, now) {
     return 0;
   }
   const remainingMs = item.nextAttemptAt - now;
-  const wasClockSetBack = remainingMs > RETRY_DELAYS_MS[item.attempts - 1];
+  const wasClockSetBack = remainingMs > getRetryDelayMs(item.attempts);
   return wasClockSetBack ? 0 : Math.max(0, remainingMs);
+}
+
+function getRetryDelayMs(attempts) {
+  return RETRY_DELAYS_MS[Math.min(attempts, RETRY_DELAYS_MS.length) - 1];
 }
