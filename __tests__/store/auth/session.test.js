@@ -129,3 +129,12 @@ test('does not send the kept outbox as another user', async () => {
 
   expect(server.acceptedItems).toEqual([]);
 });
+
+test('rejects a save that is made while the session ends', async () => {
+  const {phone} = await startStore();
+
+  phone.dispatch(signOutRequested());
+  const saving = phone.dispatch(updateSite(SITE_ID, {name: 'Garage'}));
+
+  await expect(saving).rejects.toMatchObject({code: 'storageFailed'});
+});

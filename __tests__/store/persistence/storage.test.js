@@ -115,3 +115,12 @@ test('removes the keys of sent items at the next start', async () => {
     expect.stringContaining('/outbox/'),
   );
 });
+
+test('reports a row that is not JSON as a storage failure', async () => {
+  const {phone} = await startStore();
+  await phone.storage.setMany({'v1/user-lead/sites/site-1': '{"id":'});
+
+  await phone.restartApp();
+
+  expect(phone.select(selectAuthStatus)).toBe('storageFailed');
+});

@@ -1,4 +1,5 @@
 import {selectSession} from '../auth/authSelectors';
+import StorageError from './StorageError';
 import {rowsCommitted} from './tablesReducer';
 
 /**
@@ -16,7 +17,7 @@ export function commitRows(buildRowChanges) {
     return database.runExclusively(async () => {
       // A commit that outlived its session must not reach the next user's.
       if (!session || selectSession(getState()) !== session) {
-        return;
+        throw new StorageError('setMany', new Error('The session has ended'));
       }
       const rowChanges = await buildRowChanges(getState());
       if (rowChanges.length > 0) {

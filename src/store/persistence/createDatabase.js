@@ -1,4 +1,5 @@
 import {createBatchedStorage} from './batchedStorage';
+import StorageError from './StorageError';
 import {getRowKey, getTablePrefix, SESSION_KEY} from './storageKeys';
 
 /** Stores the session and each user's tables, one key a row. */
@@ -15,7 +16,11 @@ export function createDatabase(storageService) {
 
   async function readJsonValues(keys) {
     const values = await storage.readValues(keys);
-    return values.map(value => JSON.parse(value));
+    try {
+      return values.map(value => JSON.parse(value));
+    } catch (cause) {
+      throw new StorageError('getMany', cause);
+    }
   }
 
   async function readTable(prefix, allKeys) {

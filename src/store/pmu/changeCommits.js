@@ -41,8 +41,7 @@ export function commitConfirmation(change, reading) {
 /** Commits `buildRowChanges`, or keeps the draft and throws the change's failure. */
 function commitIfAllowed(change, buildRowChanges) {
   return async dispatch => {
-    // Stays cancelled if the user signed out before the commit could run.
-    let failure = {code: FAILURE_CODES.cancelled};
+    let failure;
     await dispatch(
       commitRows(state => {
         failure = change.findFailure(state);
