@@ -47,7 +47,11 @@ export function createTestPhone(services) {
     const {nfc} = app;
     nfc.presentTag(tag, options);
     const result = await dispatch(
-      writeToPmu(change, {onPhaseChange() {}, ...options}),
+      writeToPmu(change, {
+        signal: new AbortController().signal,
+        onPhaseChange() {},
+        ...options,
+      }),
     );
     nfc.clearTaps();
     return result;

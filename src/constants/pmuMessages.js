@@ -33,7 +33,7 @@ export const PMU_MESSAGES = Object.freeze({
   },
   tagLost: {
     title: 'Lost contact with the PMU',
-    body: 'Nothing was changed. Try again, and keep the phone still on the NFC mark.',
+    body: 'Nothing was changed. Lift the phone away, try again, and keep it still on the NFC mark.',
   },
   timeout: {
     title: 'No PMU found',
@@ -51,7 +51,7 @@ export const PMU_MESSAGES = Object.freeze({
   },
   unconfirmed: {
     title: 'The PMU did not confirm',
-    body: 'It may have the old settings or the new ones. Your settings are kept: write again to be sure.',
+    body: 'It may have the old settings or the new ones. Your settings are kept: lift the phone away, then write again.',
   },
   tagReadOnly: {
     title: 'This PMU is locked',

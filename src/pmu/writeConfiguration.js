@@ -1,5 +1,6 @@
 import {findDevice} from './deviceRecord';
 import {encodeTextMessage} from './ndefText';
+import {NFC_ERROR_CODES} from './NfcError';
 import PmuError, {PMU_ERROR_CODES} from './PmuError';
 import {pickSettings} from './settings';
 import {chooseDeviceVersion} from './versions';
@@ -26,6 +27,8 @@ const POLL_INTERVAL_MS = 100;
  * @param {(deviceVersion: number) => Promise<void>} write.onBeforeWrite Must
  *   store the attempt; if it rejects, nothing is written.
  * @param {() => void} write.onWritten
+ * @param {(reading: object) => Promise<void>} write.onConfirmed Must store the
+ *   change; if it rejects, the write is unconfirmed.
  */
 export async function writeConfiguration(tag, write) {
   const reading = await identifyPmu(tag, write);
@@ -43,7 +46,13 @@ export async function writeConfiguration(tag, write) {
   try {
     await tag.writeMessage(message);
     write.onWritten();
-    return await pollForConfirmation(tag, write.serial, deviceVersion);
+    const confirmedReading = await pollForConfirmation(
+      tag,
+      write.serial,
+      deviceVersion,
+    );
+    await write.onConfirmed(confirmedReading);
+    return confirmedReading;
   } catch (cause) {
     throw new PmuError(
       PMU_ERROR_CODES.unconfirmed,
@@ -109,7 +118,7 @@ async function checkTagAccepts(tag, message) {
 async function pollForConfirmation(tag, serial, deviceVersion) {
   const deadline = Date.now() + CONFIRMATION_TIMEOUT_MS;
   while (Date.now() <= deadline) {
-    const device = findDevice(await tag.readRecords());
+    const device = findDevice(await tag.readRecords().catch(ignoreRadioError));
     if (
       device?.serial === serial &&
       device.reading.reportedDeviceVersion === deviceVersion
@@ -121,4 +130,12 @@ async function pollForConfirmation(tag, serial, deviceVersion) {
   throw new Error(
     `PMU ${serial} did not report device version ${deviceVersion} within ${CONFIRMATION_TIMEOUT_MS} ms`,
   );
+}
+
+// A tag can refuse a read while its firmware replaces the record.
+function ignoreRadioError(error) {
+  if (error.code !== NFC_ERROR_CODES.tagLost) {
+    throw error;
+  }
+  return [];
 }

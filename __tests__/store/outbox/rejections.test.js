@@ -131,7 +131,7 @@ test('keeps a rejected write attempt', async () => {
   const pmu = createFakePmu({deviceVersion: 3});
 
   await phone.applyLive(SITE_ID, {maxLoadAmps: 40}, pmu, {
-    leavesAt: 'afterWrite',
+    leavesAt: 'reconnect',
   });
   await advanceTime();
 

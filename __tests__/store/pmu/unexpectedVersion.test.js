@@ -99,3 +99,18 @@ test('applies the settings again to a PMU that was read after a reset', async ()
 
   expect(phone.getSyncState(SITE_ID)).toBe('synced');
 });
+
+test('raises no conflict for a save made after cancelling the check', async () => {
+  const {phone, server} = await startStore();
+  const releasePull = server.holdRequests('fetchChanges');
+  const controller = new AbortController();
+  applyToPmuAt(phone, 7, {signal: controller.signal});
+  await advanceTime();
+
+  controller.abort();
+  await phone.saveWithoutDevice(SITE_ID, EDIT);
+  releasePull();
+  await advanceTime();
+
+  expect(phone.getSyncState(SITE_ID)).toBe('pendingDevice');
+});

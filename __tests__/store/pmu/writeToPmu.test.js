@@ -4,6 +4,7 @@ import {createFakePmu} from '../../../dev/fakes/fakePmu';
 import {createBlankTag} from '../../../dev/fakes/fakeTags';
 import {getFailureMessage} from '../../../src/constants/pmuMessages';
 import {decodeTextRecords} from '../../../src/pmu/ndefText';
+import NfcError from '../../../src/pmu/NfcError';
 import {selectSiteConfiguration} from '../../../src/store/records/recordSelectors';
 import {advanceTime, SITE_ID, startStore} from '../../support/startStore';
 
@@ -149,4 +150,31 @@ test('moves a Pending device site to Pending, then Synced', async () => {
   releaseRequests();
   await advanceTime();
   expect(phone.getSyncState(SITE_ID)).toBe('synced');
+});
+
+test('keeps polling after the tag refuses a read', async () => {
+  const {phone} = await startStore();
+  const pmu = createFakePmu({deviceVersion: 3});
+  const result = phone.applyLive(SITE_ID, EDIT, pmu, {pausesAt: 'confirm'});
+  await advanceTime();
+
+  jest.spyOn(pmu, 'readMessage').mockImplementationOnce(() => {
+    throw new NfcError('tagLost');
+  });
+  phone.nfc.resumeTap();
+  await advanceTime(100);
+
+  expect((await result).deviceVersion).toBe(4);
+});
+
+test('is unconfirmed if the confirmation cannot be stored', async () => {
+  const {phone} = await startStore();
+  const pmu = createFakePmu({deviceVersion: 3});
+  const result = phone.applyLive(SITE_ID, EDIT, pmu, {pausesAt: 'confirm'});
+  await advanceTime();
+
+  phone.storage.setWritesFailing(true);
+  phone.nfc.resumeTap();
+
+  expect((await result).failure.code).toBe('unconfirmed');
 });

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import {TAG_LOSS_STEPS} from '../../../dev/fakes/fakeTap';
 import {selectPendingChanges} from '../../../src/store/outbox/outboxSelectors';
 import {selectActiveSites} from '../../../src/store/sites/siteSelectors';
 import {waitUntilIdle} from '../realServer';
@@ -33,7 +32,13 @@ const tapFault = fc.oneof(
   {
     weight: 2,
     arbitrary: fc.record({
-      leavesAt: fc.constantFrom(...Object.values(TAG_LOSS_STEPS)),
+      // 'afterWrite' ends as 'reconnect' does, after 3 s of polling.
+      leavesAt: fc.constantFrom(
+        'read',
+        'beforeWrite',
+        'duringWrite',
+        'reconnect',
+      ),
     }),
   },
   // The app is killed at the pause.

@@ -9,7 +9,7 @@ import {recordReading} from './readThunks';
  * Pulls after a tap found an unexpected device version, and resolves with the
  * failure to show. Rejects with a PmuError if the pull forbids the change.
  */
-export function explainUnexpectedVersion(change, failure) {
+export function explainUnexpectedVersion(change, failure, signal) {
   const {siteId, serial} = change;
   const {reading, reportedDeviceVersion} = failure;
   return async (dispatch, getState) => {
@@ -23,6 +23,10 @@ export function explainUnexpectedVersion(change, failure) {
     }
 
     await dispatch(pullChanges());
+    // After a cancel the form has moved on, and `change` must not replace its draft.
+    if (signal.aborted) {
+      return {code: FAILURE_CODES.cancelled};
+    }
     await dispatch(commitDraft(change));
 
     const site = selectSiteById(getState(), siteId);

@@ -74,7 +74,9 @@ export function writeToPmu(change, options) {
         return {failure};
       }
       options.onPhaseChange(WRITE_PHASES.checking);
-      const explanation = dispatch(explainUnexpectedVersion(change, failure));
+      const explanation = dispatch(
+        explainUnexpectedVersion(change, failure, options.signal),
+      );
       return {failure: await explanation.catch(toFailure)};
     }
   };
@@ -134,8 +136,9 @@ function writeTag(tag, change, {onPhaseChange, consentedDeviceVersions = []}) {
         enterPhase(WRITE_PHASES.writing);
       },
       onWritten: () => enterPhase(WRITE_PHASES.confirming),
+      onConfirmed: confirmedReading =>
+        dispatch(commitConfirmation(change, confirmedReading)),
     });
-    await dispatch(commitConfirmation(change, reading));
     tag.setPrompt(NFC_PROMPTS.confirmed);
     return reading;
   };
