@@ -15,7 +15,11 @@ export function createRealtimeClient({baseUrl, WebSocket}) {
       onClose({isTokenRefused: code === TOKEN_REFUSED_CLOSE_CODE});
     // A close event follows every error event.
     socket.onerror = () => {};
-    return () => socket.close();
+    return () => {
+      // Android ignores close() on a socket that is still connecting.
+      socket.onopen = () => socket.close();
+      socket.close();
+    };
   }
 
   return {openSocket};
