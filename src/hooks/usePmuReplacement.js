@@ -57,7 +57,9 @@ export default function usePmuReplacement({siteId, outboxItemId}) {
     if (site.pmuSerial !== siteSerial) {
       return {code: FAILURE_CODES.conflict};
     }
-    return selectActiveSiteBySerial(state, device.serial)
+    // A later replacement may already have given this site the corrected serial.
+    const activeSite = selectActiveSiteBySerial(state, device.serial);
+    return activeSite && !(outboxItemId && activeSite.id === siteId)
       ? {code: FAILURE_CODES.serialInUse}
       : null;
   }

@@ -88,3 +88,12 @@ test('holds nothing behind a failed reading', () => {
 
   expect(findNextKind(items)).toBe('updateSite');
 });
+
+test('sends the replacement that frees a refused serial', () => {
+  const items = [
+    {...FAILED_SITE_ITEM, lastError: {code: 'serial_in_use'}},
+    buildItem('replacePmu', {siteId: 'site-2', previousPmuSerial: 'PMU-1'}),
+  ];
+
+  expect(findNextKind(items)).toBe('replacePmu');
+});

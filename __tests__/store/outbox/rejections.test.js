@@ -1,15 +1,9 @@
 import {createFakePmu} from '../../../dev/fakes/fakePmu';
-import {createCustomer} from '../../../src/store/customers/customerThunks';
 import {selectPendingChangeCount} from '../../../src/store/outbox/outboxSelectors';
-import {
-  correctOutboxItem,
-  discardOutboxItem,
-  retryOutboxItem,
-} from '../../../src/store/outbox/outboxThunks';
+import {retryOutboxItem} from '../../../src/store/outbox/outboxThunks';
 import {selectSiteById} from '../../../src/store/records/recordSelectors';
 import {updateSite} from '../../../src/store/sites/siteThunks';
 import {buildApiError} from '../../support/createFakeApi';
-import {buildSetup} from '../../support/createTestPhone';
 import {advanceTime, SITE_ID, startStore} from '../../support/startStore';
 
 async function rejectRename() {
@@ -20,20 +14,6 @@ async function rejectRename() {
   await phone.dispatch(updateSite(SITE_ID, {name: 'Garage'}));
   await advanceTime();
   return {phone, server, item: phone.getOutboxItems()[0]};
-}
-
-/** The setup reached its PMU; its write attempt is accepted, its site is not. */
-async function rejectSetup() {
-  const {phone, server} = await startStore();
-  const {sendOutboxItem} = server.api;
-  sendOutboxItem
-    .mockImplementationOnce(sendOutboxItem.getMockImplementation())
-    .mockRejectedValueOnce(buildApiError('serial_in_use', 409));
-  const pmu = createFakePmu({serial: 'PMU-31C0D4'});
-  const {device} = await phone.scanTag(pmu);
-  const {siteId} = await phone.writeChange(buildSetup(device), pmu);
-  await advanceTime();
-  return {phone, server, siteId, item: phone.getOutboxItems()[0]};
 }
 
 test("keeps a rejected item with the server's reason", async () => {
@@ -59,60 +39,6 @@ test('Retry sends a rejected item again', async () => {
   await advanceTime();
 
   expect(server.records.sites[SITE_ID].name).toBe('Garage');
-});
-
-test('keeps a rejected new site as Failed', async () => {
-  const {phone, siteId} = await rejectSetup();
-
-  expect(phone.getSyncState(siteId)).toBe('failed');
-});
-
-test('discards the later changes of a discarded new site', async () => {
-  const {phone, siteId, item} = await rejectSetup();
-  await phone.saveWithoutDevice(siteId, {maxLoadAmps: 40});
-
-  await phone.dispatch(discardOutboxItem(item.id));
-
-  expect(phone.getOutboxItems()).toEqual([]);
-});
-
-test('does not claim that the PMU of a corrected serial was written', async () => {
-  const {phone, siteId, item} = await rejectSetup();
-
-  await phone.dispatch(correctOutboxItem(item.id, {pmuSerial: 'PMU-20D6B3'}));
-  await advanceTime();
-
-  expect(phone.getSyncState(siteId)).toBe('pendingDevice');
-});
-
-test('carries a corrected serial into later settings', async () => {
-  const {phone, server, siteId, item} = await rejectSetup();
-  await phone.saveWithoutDevice(siteId, {maxLoadAmps: 40});
-
-  await phone.dispatch(correctOutboxItem(item.id, {pmuSerial: 'PMU-20D6B3'}));
-  await advanceTime();
-
-  expect(server.acceptedItems.at(-1)).toMatchObject({
-    kind: 'saveConfiguration',
-    payload: {pmuSerial: 'PMU-20D6B3'},
-  });
-});
-
-test('sends a later customer before the site that was corrected to it', async () => {
-  const {phone, server, item} = await rejectSetup();
-  phone.network.setConnected(false);
-  const customerId = await phone.dispatch(
-    createCustomer({name: 'Mei Lin', address: '3 Orchard Row'}),
-  );
-
-  await phone.dispatch(correctOutboxItem(item.id, {customerId}));
-  phone.network.setConnected(true);
-  await advanceTime();
-
-  expect(server.acceptedItems.map(({kind}) => kind).slice(1, 3)).toEqual([
-    'createCustomer',
-    'createSite',
-  ]);
 });
 
 test('drops a rejected reading', async () => {

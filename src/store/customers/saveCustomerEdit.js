@@ -1,7 +1,11 @@
+import {nanoid} from '@reduxjs/toolkit';
+
 import pickChangedFields from '../../utils/pickChangedFields';
-import {correctOutboxItem, discardOutboxItem} from '../outbox/outboxThunks';
+import {enqueueOutboxItems} from '../outbox/outboxItems';
+import {buildDiscardRows, correctOutboxItem} from '../outbox/outboxThunks';
+import {commitRows} from '../persistence/commitRows';
 import {selectCustomerById} from '../records/recordSelectors';
-import {createCustomer, updateCustomer} from './customerThunks';
+import {buildCreateCustomerItem, updateCustomer} from './customerThunks';
 
 /**
  * Saves the `fields` that differ from `base`, the result of
@@ -26,10 +30,14 @@ export function saveCustomerEdit(base, fields) {
 
 function recreateCustomer(fields, rejectedItem) {
   return async dispatch => {
-    const customerId = await dispatch(createCustomer(fields));
-    if (rejectedItem) {
-      await dispatch(discardOutboxItem(rejectedItem.id));
-    }
+    const customerId = nanoid();
+    const item = buildCreateCustomerItem(customerId, fields);
+    await dispatch(
+      commitRows(state => [
+        ...enqueueOutboxItems(state, [item]),
+        ...(rejectedItem ? buildDiscardRows(state, rejectedItem) : []),
+      ]),
+    );
     return customerId;
   };
 }

@@ -1,4 +1,5 @@
 import {selectCustomerById, selectSiteById} from '../records/recordSelectors';
+import {findLaterUpdates} from './outboxDependencies';
 import {ITEM_STATUSES} from './outboxItems';
 import {selectOutboxItemById, selectPendingChanges} from './outboxSelectors';
 
@@ -19,7 +20,7 @@ export function selectCustomerEditBase(state, {customerId, outboxItemId}) {
     state,
     rejectedItem?.payload.customerId ?? customerId,
   );
-  return {customer: applyPayload(customer, rejectedItem), rejectedItem};
+  return {customer: applyPayloads(state, customer, rejectedItem), rejectedItem};
 }
 
 /** Returns `{site, rejectedItem}`. */
@@ -30,7 +31,7 @@ export function selectSiteEditBase(state, {siteId, outboxItemId}) {
         item => item.payload.siteId === siteId,
       );
   const site = selectSiteById(state, siteId);
-  return {site: applyPayload(site, rejectedItem), rejectedItem};
+  return {site: applyPayloads(state, site, rejectedItem), rejectedItem};
 }
 
 function selectRejectedItems(state, kinds) {
@@ -39,6 +40,12 @@ function selectRejectedItems(state, kinds) {
   );
 }
 
-function applyPayload(record, item) {
-  return item ? {...record, ...item.payload} : record;
+/** Returns `record` with `rejectedItem` applied, and the edits made after it. */
+function applyPayloads(state, record, rejectedItem) {
+  if (!rejectedItem) {
+    return record;
+  }
+  const updates = findLaterUpdates(selectPendingChanges(state), rejectedItem);
+  const payloads = [rejectedItem, ...updates].map(item => item.payload);
+  return Object.assign({}, record, ...payloads);
 }

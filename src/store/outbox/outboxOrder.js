@@ -30,7 +30,7 @@ export function planOutbox(items, now) {
     if (!isSkipped) {
       nextItem ??= item;
     } else if (isUserChange(item)) {
-      for (const id of [...subjectIds, ...(item.releasedIds ?? [])]) {
+      for (const id of getBlockedSubjectIds(item)) {
         blockersBySubjectId.set(id, blocker || item);
       }
     }
@@ -46,31 +46,11 @@ function getSubjectIds({payload}) {
   return [customerId, siteId, pmuSerial, previousPmuSerial].filter(Boolean);
 }
 
-/** Returns the items that the server can never accept without `item`. */
-export function findDependentItems(items, item) {
-  const {customerId, siteId} = item.payload;
-  const laterItems = items.filter(({sequence}) => sequence > item.sequence);
-  switch (item.kind) {
-    case 'createCustomer':
-      // The customer's sites stay: the installer can give them another customer.
-      return laterItems.filter(
-        ({payload}) => payload.customerId === customerId && !payload.siteId,
-      );
-    case 'createSite':
-      return laterItems.filter(({payload}) => payload.siteId === siteId);
-    case 'saveConfiguration':
-      return findConfigurationChain(laterItems, item.id);
-    default:
-      return [];
-  }
-}
-
-function findConfigurationChain(laterItems, configurationId) {
-  const chainIds = new Set([configurationId]);
-  for (const item of laterItems) {
-    if (chainIds.has(item.payload.baseConfigurationId)) {
-      chainIds.add(item.id);
-    }
-  }
-  return laterItems.filter(item => chainIds.has(item.id));
+function getBlockedSubjectIds(item) {
+  // The change that frees a refused serial must be able to pass.
+  const refusedSerial =
+    item.lastError?.code === 'serial_in_use' && item.payload.pmuSerial;
+  return [...getSubjectIds(item), ...(item.releasedIds ?? [])].filter(
+    id => id !== refusedSerial,
+  );
 }

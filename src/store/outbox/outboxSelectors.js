@@ -1,7 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
 
+import {findDependentItems} from './outboxDependencies';
 import {isUserChange} from './outboxItems';
-import {findDependentItems, planOutbox} from './outboxOrder';
+import {planOutbox} from './outboxOrder';
 
 export const selectOutboxItemById = (state, itemId) =>
   state.tables.outbox[itemId];

@@ -1,13 +1,13 @@
 import {commitRows} from '../persistence/commitRows';
 import {syncRequested} from '../sync/syncSlice';
+import {buildCorrectionRows} from './correctionRows';
+import {findDependentItems} from './outboxDependencies';
 import {
   deleteOutboxItem,
   enqueueOutboxItems,
   ITEM_STATUSES,
-  putOutboxItem,
   requeueOutboxItem,
 } from './outboxItems';
-import {findDependentItems} from './outboxOrder';
 import {selectOutboxItemById, selectOutboxItems} from './outboxSelectors';
 
 /** Stores one new item, built from the state by `buildItem`. */
@@ -37,24 +37,30 @@ export function retryOutboxItem(itemId) {
   };
 }
 
-/** Deletes an item and the items that depend on it. */
 export function discardOutboxItem(itemId) {
-  return commitItemRows(itemId, (state, item) =>
-    [item, ...findDependentItems(selectOutboxItems(state), item)].map(
-      deleteOutboxItem,
-    ),
-  );
+  return commitItemRows(itemId, buildDiscardRows);
 }
 
-/** Merges `payloadChanges` into a rejected item and queues it again. */
-export function correctOutboxItem(itemId, payloadChanges) {
+/** Returns the rows that delete `item` and the items that depend on it. */
+export function buildDiscardRows(state, item) {
+  const dependentItems = findDependentItems(selectOutboxItems(state), item);
+  return [item, ...dependentItems].map(deleteOutboxItem);
+}
+
+/**
+ * Merges `payloadChanges` into a rejected item and queues it again, behind the
+ * new `precedingItems`.
+ */
+export function correctOutboxItem(itemId, payloadChanges, precedingItems = []) {
   return commitItemRows(itemId, (state, item) => {
     const items = selectOutboxItems(state);
-    const payload = mergePayload(item.payload, payloadChanges);
+    const sequence = items[0].sequence - 1;
     return [
-      requeueOutboxItem({...item, payload, lastError: null}),
-      ...moveCustomerCreationFirst(items, payload.customerId),
-      ...correctLaterSerials(items, item, payload.pmuSerial),
+      ...enqueueOutboxItems(
+        state,
+        precedingItems.map(newItem => ({...newItem, sequence})),
+      ),
+      ...buildCorrectionRows(items, item, payloadChanges),
     ];
   });
 }
@@ -65,45 +71,4 @@ function commitItemRows(itemId, buildRowChanges) {
     const item = selectOutboxItemById(state, itemId);
     return item ? buildRowChanges(state, item) : [];
   });
-}
-
-function mergePayload(payload, payloadChanges) {
-  const {pmuSerial = payload.pmuSerial} = payloadChanges;
-  const mergedPayload = {...payload};
-  if (pmuSerial !== payload.pmuSerial) {
-    // What was read from or written to one PMU says nothing about another.
-    delete mergedPayload.reading;
-    delete mergedPayload.confirmedDeviceVersion;
-  }
-  return {...mergedPayload, ...payloadChanges};
-}
-
-/** The corrected item may now name a customer that was queued after it. */
-function moveCustomerCreationFirst(items, customerId) {
-  return items
-    .filter(
-      ({kind, status, payload}) =>
-        kind === 'createCustomer' &&
-        status !== ITEM_STATUSES.rejected &&
-        payload.customerId === customerId,
-    )
-    .map(item => putOutboxItem({...item, sequence: items[0].sequence - 1}));
-}
-
-/** Later settings for the same site follow a corrected serial. */
-function correctLaterSerials(items, correctedItem, pmuSerial) {
-  return items
-    .filter(
-      ({kind, sequence, payload}) =>
-        kind === 'saveConfiguration' &&
-        sequence > correctedItem.sequence &&
-        payload.siteId === correctedItem.payload.siteId &&
-        payload.pmuSerial === correctedItem.payload.pmuSerial,
-    )
-    .map(item =>
-      putOutboxItem({
-        ...item,
-        payload: mergePayload(item.payload, {pmuSerial}),
-      }),
-    );
 }

@@ -8,7 +8,7 @@ import {
   ITEM_STATUSES,
   putOutboxItem,
 } from './outboxItems';
-import {findDependentItems} from './outboxOrder';
+import {findDependentItems} from './outboxDependencies';
 import {selectOutboxItemById, selectOutboxItems} from './outboxSelectors';
 import {addFailedAttempt} from './retrySchedule';
 

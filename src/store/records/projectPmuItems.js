@@ -35,10 +35,10 @@ export function projectReading(records, {payload, createdAt}) {
 
 /** The row that puts a PMU on a site, from a createSite or replacePmu payload. */
 export function attachPmuRow(records, {siteId, pmuSerial, reading}) {
-  return updatePmuRow(records, pmuSerial, {
-    siteId,
-    ...(reading && toPmuFields(reading)),
-  });
+  // The server will refuse a PMU that is on another site, whose record stands.
+  const isFree = getPmuOrDefault(records, pmuSerial).siteId === null;
+  const fields = {siteId, ...(reading && toPmuFields(reading))};
+  return updatePmuRow(records, pmuSerial, isFree ? fields : {});
 }
 
 export function detachPmuRow(records, serial) {

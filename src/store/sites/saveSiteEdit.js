@@ -1,5 +1,7 @@
+import {nanoid} from '@reduxjs/toolkit';
+
 import pickChangedFields from '../../utils/pickChangedFields';
-import {createCustomer} from '../customers/customerThunks';
+import {buildCreateCustomerItem} from '../customers/customerThunks';
 import {correctOutboxItem} from '../outbox/outboxThunks';
 import {updateSite} from './siteThunks';
 
@@ -11,13 +13,19 @@ export function saveSiteEdit(base, fields, newCustomer) {
   const {site, rejectedItem} = base;
   return async dispatch => {
     const changedFields = pickChangedFields(site, fields);
+    const customerItems = [];
     if (newCustomer) {
-      changedFields.customerId = await dispatch(createCustomer(newCustomer));
+      changedFields.customerId = nanoid();
+      customerItems.push(
+        buildCreateCustomerItem(changedFields.customerId, newCustomer),
+      );
     }
     if (rejectedItem) {
-      await dispatch(correctOutboxItem(rejectedItem.id, changedFields));
+      await dispatch(
+        correctOutboxItem(rejectedItem.id, changedFields, customerItems),
+      );
     } else if (Object.keys(changedFields).length > 0) {
-      await dispatch(updateSite(site.id, changedFields));
+      await dispatch(updateSite(site.id, changedFields, customerItems));
     }
   };
 }

@@ -1,15 +1,25 @@
+import {enqueueOutboxItems} from '../outbox/outboxItems';
 import {commitOutboxItem} from '../outbox/outboxThunks';
+import {commitRows} from '../persistence/commitRows';
 import {selectSiteById} from '../records/recordSelectors';
 
-/** `changedFields` are those of name, address, lat, lng and customerId. */
-export function updateSite(siteId, changedFields) {
-  return commitOutboxItem(state => ({
-    kind: 'updateSite',
-    payload: {siteId, ...changedFields},
-    releasedIds: changedFields.customerId
-      ? [selectSiteById(state, siteId).customerId]
-      : [],
-  }));
+/**
+ * `changedFields` are those of name, address, lat, lng and customerId. The new
+ * `precedingItems` are queued first, in the same commit.
+ */
+export function updateSite(siteId, changedFields, precedingItems = []) {
+  return commitRows(state =>
+    enqueueOutboxItems(state, [
+      ...precedingItems,
+      {
+        kind: 'updateSite',
+        payload: {siteId, ...changedFields},
+        releasedIds: changedFields.customerId
+          ? [selectSiteById(state, siteId).customerId]
+          : [],
+      },
+    ]),
+  );
 }
 
 export function decommissionSite(siteId, note) {
