@@ -58,6 +58,17 @@ export function isReadingMismatched({
   return (
     confirmedConfiguration !== null &&
     confirmedConfiguration.deviceVersion === expectedDeviceVersion &&
+    differsFromExpected(reportedDeviceVersion, expectedDeviceVersion)
+  );
+}
+
+/** A phone expects no version of a PMU on which nothing is confirmed. */
+export function differsFromExpected(
+  reportedDeviceVersion,
+  expectedDeviceVersion,
+) {
+  return (
+    expectedDeviceVersion !== undefined &&
     reportedDeviceVersion !== expectedDeviceVersion
   );
 }

@@ -90,12 +90,17 @@ export function selectConfigurationForm(state, siteId) {
   const draft = selectConfigurationDraft(state, siteId);
   return {
     base,
-    values: {
-      ...toConfigurationValues(base.settings),
-      ...draft?.rejectedValues,
-      ...draft?.typedValues,
-    },
+    values: getDraftValues(base, draft),
     conflict: selectSiteConflict(state, siteId) ?? findStaleBase(draft, base),
+  };
+}
+
+/** The form values of `base`, with the changed fields of `draft` on top. */
+export function getDraftValues(base, draft) {
+  return {
+    ...toConfigurationValues(base.settings),
+    ...draft?.rejectedValues,
+    ...draft?.typedValues,
   };
 }
 

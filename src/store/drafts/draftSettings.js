@@ -4,8 +4,8 @@ import {
   configurationSchema,
   matchesSettings,
 } from '../../validation/configurationSchema';
-import {toConfigurationValues} from '../../validation/configurationValues';
 import {
+  getDraftValues,
   selectConfigurationBase,
   selectConfigurationDraft,
 } from './draftSelectors';
@@ -17,11 +17,7 @@ export const selectDraftSettings = createSelector(
     if (!base || !draft) {
       return null;
     }
-    const values = {
-      ...toConfigurationValues(base.settings),
-      ...draft.rejectedValues,
-      ...draft.typedValues,
-    };
+    const values = getDraftValues(base, draft);
     const {success, data: settings} = configurationSchema.safeParse(values);
     return success && !matchesSettings(values, base.settings) ? settings : null;
   },

@@ -1,4 +1,5 @@
 import {diffSettings} from '../../pmu/settings';
+import {differsFromExpected} from '../../pmu/versions';
 
 /**
  * @typedef {object} HistoryEntry One action on a site.
@@ -105,8 +106,9 @@ function describeReading({pmuSerial, reading, expectedDeviceVersion}) {
     pmuSerial,
     pmuStatus: reading.status,
     deviceVersion: reading.reportedDeviceVersion,
-    mismatched:
-      expectedDeviceVersion !== undefined &&
-      expectedDeviceVersion !== reading.reportedDeviceVersion,
+    mismatched: differsFromExpected(
+      reading.reportedDeviceVersion,
+      expectedDeviceVersion,
+    ),
   };
 }

@@ -43,6 +43,12 @@ function selectConfirmedVersion(state, site) {
   const {id, deviceVersion} = site.confirmedConfiguration;
   const entries = selectHistoryEntries(state, site.id);
   const savedEntry = entries.find(entry => entry.id === id);
+  if (!savedEntry) {
+    // An acknowledgement can bring a configuration before a pull brings its history.
+    return selectIsPendingDevice(state, site.id)
+      ? null
+      : selectCurrentVersion(state, site.id);
+  }
   const appliedEntry = entries.find(
     entry =>
       entry === savedEntry ||
@@ -57,10 +63,13 @@ function selectConfirmedVersion(state, site) {
 }
 
 function selectWaitingVersion(state, site) {
-  if (!selectIsPendingDevice(state, site.id)) {
-    return null;
-  }
-  const configuration = selectSiteConfiguration(state, site.id);
+  return selectIsPendingDevice(state, site.id)
+    ? selectCurrentVersion(state, site.id)
+    : null;
+}
+
+function selectCurrentVersion(state, siteId) {
+  const configuration = selectSiteConfiguration(state, siteId);
   return {
     settings: configuration,
     version: configuration.version,
