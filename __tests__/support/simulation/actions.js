@@ -7,6 +7,7 @@ import {
   selectConfigurationBase,
   selectConfigurationForm,
 } from '../../../src/store/drafts/draftSelectors';
+import {correctOutboxItem} from '../../../src/store/outbox/outboxThunks';
 import {createPendingChange} from '../../../src/store/pmu/configurationChanges';
 import {saveWithoutDevice} from '../../../src/store/pmu/writeThunks';
 import {selectSiteById} from '../../../src/store/records/recordSelectors';
@@ -15,6 +16,7 @@ import {
   replacePmu,
   updateSite,
 } from '../../../src/store/sites/siteThunks';
+import {pullChanges} from '../../../src/store/sync/syncThunks';
 import {buildSetup} from '../createTestPhone';
 import {syncPhones} from '../realServer';
 import {SETUP_SETTINGS} from './createSimulation';
@@ -106,6 +108,29 @@ export const GENERAL_ACTIONS = {
     }
   },
 
+  /** Gives a rejected setup another serial or customer. */
+  async correctSetup({phone, pmu, customerId}) {
+    const items = phone.getOutboxItems();
+    const item = items.find(
+      ({kind, status}) => kind === 'createSite' && status === 'rejected',
+    );
+    const isSerialQueued = items.some(
+      ({payload}) => payload.pmuSerial === pmu.serial,
+    );
+    if (item) {
+      const correction = isSerialQueued
+        ? {customerId}
+        : {pmuSerial: pmu.serial};
+      await phone.dispatch(correctOutboxItem(item.id, correction));
+    }
+  },
+
+  /** Pulls while items may still await their retry. */
+  pullWithoutReplay({phone}) {
+    phone.transport.setMode('normal');
+    return phone.dispatch(pullChanges());
+  },
+
   // docs/protocol.md explains why a reset needs every earlier write synced.
   async resetPmu({simulation, pmu}) {
     await syncPhones(...simulation.phones);
@@ -114,6 +139,7 @@ export const GENERAL_ACTIONS = {
 
   goOffline: ({phone}) => phone.network.setConnected(false),
   loseResponses: ({phone}) => phone.transport.setMode('responseLost'),
+  failRequests: ({phone}) => phone.transport.setMode('failing'),
   syncPhone: ({phone}) => syncPhones(phone),
   restartApp: ({phone}) => phone.restartApp(),
 };

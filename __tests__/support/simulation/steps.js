@@ -21,6 +21,9 @@ const ACTION_WEIGHTS = {
   resetPmu: 1,
   goOffline: 6,
   loseResponses: 3,
+  failRequests: 2,
+  pullWithoutReplay: 3,
+  correctSetup: 2,
   syncPhone: 8,
   restartApp: 3,
 };
