@@ -1,9 +1,6 @@
-import {
-  clickButton,
-  requestResetLink,
-  setPassword,
-} from './support/accountActions';
+import {requestResetLink, setPassword} from './support/accountActions';
 import {expect, test} from './support/fixtures';
+import {pressButton} from './support/pageActions';
 
 test('refuses a wrong password', async ({company, phone, page}) => {
   await phone.submitSignIn({...company.lead, password: 'not the password'});
@@ -50,7 +47,7 @@ test('clears the cache on sign-out', async ({company, phone, page}) => {
   await phone.signIn(company.installer);
   await phone.openTab('Account');
 
-  await clickButton(page, 'Sign out');
+  await pressButton(page, 'Sign out');
 
   await expect(page.getByRole('heading', {name: 'Sign in'})).toBeVisible();
   expect(await phone.storage.getEntries()).toEqual({});

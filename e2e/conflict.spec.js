@@ -1,16 +1,16 @@
 import {
   applyLive,
+  openEditConfiguration,
   saveWithoutDevice,
-  signInAndEdit,
-} from './support/configurationSteps';
+} from './support/configurationActions';
 import {expect, test} from './support/fixtures';
-import {expectHeading, getField, pressButton} from './support/pageActions';
+import {getField, getHeading, pressButton} from './support/pageActions';
 
 /** Both phones edit a site at version 4, the second one without a connection. */
 async function editOnBothPhones(company, phone, secondPhone) {
   const site = await company.createSite({version: 4});
-  await signInAndEdit(phone, company.installer, site);
-  await signInAndEdit(secondPhone, company.lead, site);
+  await openEditConfiguration(phone, company.installer, site);
+  await openEditConfiguration(secondPhone, company.lead, site);
   await secondPhone.setConditions({isOnline: false});
   await getField(phone.page, 'Grid limit').fill('9');
   await getField(secondPhone.page, 'Max load').fill('40');
@@ -41,7 +41,9 @@ test('shows the conflict and keeps the draft of the second Apply live', async ({
   await waitForServerVersion(company, 5);
 
   await pressButton(secondPhone.page, 'Apply live');
-  await expectHeading(secondPhone.page, 'Hold phone near the PMU');
+  await expect(
+    getHeading(secondPhone.page, 'Hold phone near the PMU'),
+  ).toBeVisible();
   await secondPhone.setConditions({isOnline: true});
   await secondPhone.presentTag(site.pmu);
   await pressButton(secondPhone.page, 'Review changes');

@@ -1,10 +1,11 @@
-import {getRow, openCustomer, openEditSite} from './support/customerSteps';
+import {openCustomer, pickCustomer} from './support/customerActions';
 import {expect, test} from './support/fixtures';
-import {clickButton, getField} from './support/setupSteps';
+import {getField, getRow, pressButton} from './support/pageActions';
+import {openEditSite} from './support/siteActions';
 
 async function deleteOpenCustomer(page) {
-  await clickButton(page, 'Delete customer');
-  await clickButton(page.getByRole('dialog'), 'Delete');
+  await pressButton(page, 'Delete customer');
+  await pressButton(page.getByRole('dialog'), 'Delete');
 }
 
 test('refuses to delete a customer with an active site', async ({
@@ -16,7 +17,7 @@ test('refuses to delete a customer with an active site', async ({
   await phone.signIn(company.installer);
   await openCustomer(phone, 'Priya Raman');
 
-  await clickButton(page, 'Delete customer');
+  await pressButton(page, 'Delete customer');
 
   await expect(
     page.getByRole('heading', {name: 'Reassign or decommission sites first'}),
@@ -37,10 +38,10 @@ test('deletes a customer after its site is reassigned', async ({
 
   await openEditSite(page, 'Alder Lane garage');
   await getRow(page, 'Change customer').click();
-  await getRow(page.getByRole('dialog'), 'Mei Lin').click();
-  await clickButton(page, 'Save');
+  await pickCustomer(page, 'Mei Lin');
+  await pressButton(page, 'Save');
   await getRow(page, 'Mei Lin').waitFor();
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await deleteOpenCustomer(page);
 
   await expect(page.getByText('1 customer', {exact: true})).toBeVisible();
@@ -96,12 +97,12 @@ test('syncs a customer added offline with pasted contact details', async ({
   await phone.setConditions({isOnline: false});
   await phone.openTab('Customers');
 
-  await clickButton(page, 'Add customer');
+  await pressButton(page, 'Add customer');
   await getField(page, 'Customer name').fill("<b>O'Neil & Sons</b>");
   await getField(page, 'Phone').fill('\u202a+44\u00a07700\u2011900123\u202c');
   await getField(page, 'Billing address').fill('8 Feeder Road, Bristol');
   await getField(page, 'Notes').fill('Side gate\nRing first');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await page.getByRole('heading', {name: "<b>O'Neil & Sons</b>"}).waitFor();
   await phone.setConditions({isOnline: true});
 

@@ -2,12 +2,8 @@ import {expect, test} from '@playwright/test';
 
 import {watchConsoleErrors} from './support/consoleErrors';
 import {spawnDevelopmentCommand} from './support/developmentCommand';
-import {
-  clickButton,
-  fillWizard,
-  getField,
-  getHeading,
-} from './support/setupSteps';
+import {getField, getHeading, pressButton} from './support/pageActions';
+import {fillWizard} from './support/setupActions';
 
 let command;
 
@@ -30,7 +26,7 @@ async function openScanTab(page) {
   await getField(app, 'Password').fill(
     command.findPrintedValue(/password (\S+)/),
   );
-  await clickButton(app, 'Sign in');
+  await pressButton(app, 'Sign in');
   await app.getByRole('tab', {name: 'Scan'}).click();
   return app;
 }
@@ -42,13 +38,13 @@ test('sets up a PMU with the printed login and the control panel', async ({
   const app = await openScanTab(page);
   const pmuRow = page.getByRole('listitem').filter({hasText: 'New PMU'});
 
-  await clickButton(page, 'Tap a new PMU');
+  await pressButton(page, 'Tap a new PMU');
   await fillWizard(app, {
     siteName: 'Station Road shop',
     customerName: 'Grace Evans',
   });
-  await clickButton(app, 'Save');
-  await clickButton(pmuRow, 'Tap');
+  await pressButton(app, 'Save');
+  await pressButton(pmuRow, 'Tap');
 
   await expect(getHeading(app, 'PMU is set up')).toBeVisible();
   await expect(pmuRow).toContainText('v1 · 40 A · 7.2 kW');
@@ -60,7 +56,7 @@ test('simulates a demo PMU at the version that its site confirmed', async ({
 }) => {
   const app = await openScanTab(page);
 
-  await clickButton(page.getByRole('listitem', {name: 'PMU-7F21A9'}), 'Tap');
+  await pressButton(page.getByRole('listitem', {name: 'PMU-7F21A9'}), 'Tap');
 
   await expect(getHeading(app, 'Alder Lane garage')).toBeVisible();
   await expect(

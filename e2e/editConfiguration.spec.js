@@ -1,6 +1,7 @@
-import {applyLive, openSite, signInAndEdit} from './support/configurationSteps';
+import {applyLive, openEditConfiguration} from './support/configurationActions';
 import {expect, test} from './support/fixtures';
 import {getField, getVisibleText, pressButton} from './support/pageActions';
+import {openSite} from './support/siteActions';
 
 test('applies a change live as a new version, with its diff in History', async ({
   company,
@@ -8,7 +9,7 @@ test('applies a change live as a new version, with its diff in History', async (
   page,
 }) => {
   const site = await company.createSite({version: 3});
-  await signInAndEdit(phone, company.installer, site);
+  await openEditConfiguration(phone, company.installer, site);
 
   await getField(page, 'Max load').fill('40');
   await applyLive(phone, site.pmu);
@@ -30,7 +31,7 @@ test('keeps a change applied offline Pending until the connection returns', asyn
   page,
 }) => {
   const site = await company.createSite();
-  await signInAndEdit(phone, company.installer, site);
+  await openEditConfiguration(phone, company.installer, site);
   await phone.setConditions({isOnline: false});
   await getField(page, 'Max load').fill('40');
   await applyLive(phone, site.pmu);
@@ -52,7 +53,7 @@ test('restores the settings of an earlier version as a new version', async ({
   const site = await company.createSite();
   await company.saveConfiguration(site, {settings: {maxLoadAmps: 63}});
   await phone.signIn(company.installer);
-  await openSite(page, site);
+  await openSite(page, site.name);
   await pressButton(page, /^History/);
 
   await pressButton(page, 'Restore version 1');
@@ -83,7 +84,7 @@ test('copies the settings of another site to the PMU', async ({
     settings,
   });
   const site = await company.createSite();
-  await signInAndEdit(phone, company.installer, site);
+  await openEditConfiguration(phone, company.installer, site);
 
   await pressButton(page, 'Copy settings from another site');
   await pressButton(page.getByRole('dialog'), /^Harbour Bakery/);
@@ -93,7 +94,11 @@ test('copies the settings of another site to the PMU', async ({
 });
 
 test('picks a peak time on the clock face', async ({company, phone, page}) => {
-  await signInAndEdit(phone, company.installer, await company.createSite());
+  await openEditConfiguration(
+    phone,
+    company.installer,
+    await company.createSite(),
+  );
   await page.getByRole('radio', {name: 'Time of use'}).click();
   await pressButton(page, 'Pick the start time');
   const sheet = page.getByRole('dialog');

@@ -1,6 +1,6 @@
-import {getRow, openEditSite} from './support/customerSteps';
 import {expect, test} from './support/fixtures';
-import {clickButton, getField} from './support/setupSteps';
+import {getField, getRow, pressButton} from './support/pageActions';
+import {openEditSite} from './support/siteActions';
 
 test.beforeEach(async ({company, phone, page}) => {
   await company.createSite();
@@ -20,10 +20,10 @@ test('prompts for the address and stays usable when location is denied', async (
   await expect(page.getByRole('alert')).toContainText(
     'Type the address instead',
   );
-  await clickButton(page, 'Type the address');
+  await pressButton(page, 'Type the address');
   await expect(getField(page, 'Address')).toBeFocused();
   await getField(page, 'Address').fill('2 Canal Street, Bristol');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect.poll(company.fetchRecords).toMatchObject({
     sites: [{address: '2 Canal Street, Bristol', lat: null, lng: null}],
   });
@@ -33,7 +33,7 @@ test('syncs a site name of 60 emoji', async ({company, page}) => {
   const name = '🔌'.repeat(60);
 
   await getField(page, 'Site name').fill(name);
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect.poll(company.fetchRecords).toMatchObject({sites: [{name}]});
 });
@@ -42,7 +42,7 @@ test('syncs a pin at 0, 0', async ({company, phone, page}) => {
   await phone.location.setPosition({lat: 0, lng: 0, accuracyMeters: 5});
 
   await getRow(page, 'Use my location').click();
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect
     .poll(company.fetchRecords)
@@ -50,10 +50,10 @@ test('syncs a pin at 0, 0', async ({company, phone, page}) => {
 });
 
 test("focuses an inline customer's error before the site's", async ({page}) => {
-  await clickButton(page, 'New customer');
+  await pressButton(page, 'New customer');
   await getField(page, 'Site name').fill('');
 
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect(getField(page, 'Customer name')).toBeFocused();
 });

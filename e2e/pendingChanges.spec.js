@@ -1,8 +1,8 @@
-import {getRow} from './support/customerSteps';
+import {openPendingChanges} from './support/accountActions';
+import {pickCustomer} from './support/customerActions';
 import {expect, test} from './support/fixtures';
-import {getVisibleText} from './support/pageActions';
-import {clickButton} from './support/setupSteps';
-import {openPendingChanges, setUpSite} from './support/siteSteps';
+import {getVisibleText, pressButton} from './support/pageActions';
+import {setUpSite} from './support/setupActions';
 
 test('corrects a rejected new site without retyping it', async ({
   company,
@@ -24,10 +24,10 @@ test('corrects a rejected new site without retyping it', async ({
   await phone.setConditions({isOnline: true});
   await openPendingChanges(phone);
 
-  await clickButton(page, 'Fix');
-  await clickButton(page, 'Choose customer');
-  await getRow(page.getByRole('dialog'), 'Mei Lin').click();
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Fix');
+  await pressButton(page, 'Choose customer');
+  await pickCustomer(page, 'Mei Lin');
+  await pressButton(page, 'Save');
 
   await expect(getVisibleText(page, 'Nothing is waiting')).toBeVisible();
   expect((await company.fetchRecords()).sites).toMatchObject([

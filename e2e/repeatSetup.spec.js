@@ -1,6 +1,7 @@
 import {createFakePmu} from '../dev/fakes/fakePmu';
 import {expect, test} from './support/fixtures';
-import {clickButton, getHeading, setUpPmu} from './support/setupSteps';
+import {pressButton} from './support/pageActions';
+import {saveSetup, setUpPmu} from './support/setupActions';
 
 /** Runs in the page. */
 function trackScreenInput() {
@@ -22,11 +23,9 @@ async function repeatSetup(phone, pmu) {
   const screenInput = await page.evaluateHandle(trackScreenInput);
   const initialNfcTapCount = await countNfcTaps(phone);
 
-  await clickButton(page, 'Next PMU, same settings');
+  await pressButton(page, 'Next PMU, same settings');
   await phone.presentTag(pmu);
-  await clickButton(page, 'Save');
-  await phone.presentTag(pmu);
-  await getHeading(page, 'PMU is set up').waitFor();
+  await saveSetup(phone, pmu);
 
   return {
     ...(await screenInput.jsonValue()),
@@ -48,7 +47,7 @@ test('sets up three flats offline, the later ones in two screen taps and two NFC
   await setUpPmu(phone, pmus[0], {siteName: 'Flat 7'});
   const secondFlatInput = await repeatSetup(phone, pmus[1]);
   const thirdFlatInput = await repeatSetup(phone, pmus[2]);
-  await clickButton(page, 'Done');
+  await pressButton(page, 'Done');
   await phone.setConditions({isOnline: true});
 
   expect(secondFlatInput).toEqual({screenTaps: 2, nfcTaps: 2, textEdits: 0});

@@ -1,6 +1,7 @@
 import {createFakePmu} from '../dev/fakes/fakePmu';
 import {expect, test} from './support/fixtures';
-import {clickButton, getField, getHeading, scanTag} from './support/setupSteps';
+import {getField, getHeading, pressButton} from './support/pageActions';
+import {scanTag} from './support/setupActions';
 
 test.beforeEach(async ({company, phone, page}) => {
   await company.createSite({
@@ -9,15 +10,15 @@ test.beforeEach(async ({company, phone, page}) => {
     version: 3,
   });
   await phone.signIn(company.installer);
-  await clickButton(page, /^Alder Lane garage/);
-  await clickButton(page, /^Replace PMU/);
+  await pressButton(page, /^Alder Lane garage/);
+  await pressButton(page, /^Replace PMU/);
 });
 
 async function replaceWithTypedSerial(page, serial) {
-  await clickButton(page, 'Enter serial instead');
+  await pressButton(page, 'Enter serial instead');
   await getField(page, 'PMU serial').fill(serial);
-  await clickButton(page, 'Continue');
-  await clickButton(page, 'Save without device');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Save without device');
   await getHeading(page, 'Live info').waitFor();
 }
 
@@ -28,11 +29,11 @@ test("applies the site's settings to a scanned replacement", async ({
 }) => {
   const newPmu = createFakePmu({serial: 'PMU-C40E12'});
 
-  await clickButton(page, 'Scan new PMU');
+  await pressButton(page, 'Scan new PMU');
   await phone.presentTag(newPmu);
-  await clickButton(page, 'Replace and apply');
+  await pressButton(page, 'Replace and apply');
   await phone.presentTag(newPmu);
-  await clickButton(page, 'Done');
+  await pressButton(page, 'Done');
 
   await expect(
     page.getByText('Version 3 is on the PMU and the server'),
@@ -65,7 +66,7 @@ test('leaves a site Pending device after a typed replacement', async ({
 
 test('frees the replaced serial for a new setup', async ({phone, page}) => {
   await replaceWithTypedSerial(page, 'PMU-C40E12');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
 
   await scanTag(phone, createFakePmu({serial: 'PMU-7F21A9'}));
 

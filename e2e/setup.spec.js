@@ -1,14 +1,8 @@
 import {createFakePmu} from '../dev/fakes/fakePmu';
 import {createBlankTag} from '../dev/fakes/fakeTags';
 import {expect, test} from './support/fixtures';
-import {
-  clickButton,
-  fillWizard,
-  getField,
-  getHeading,
-  scanTag,
-  setUpPmu,
-} from './support/setupSteps';
+import {getField, getHeading, pressButton} from './support/pageActions';
+import {fillWizard, scanTag, setUpPmu} from './support/setupActions';
 
 test('lists a newly set up PMU under Active as Synced', async ({
   company,
@@ -19,7 +13,7 @@ test('lists a newly set up PMU under Active as Synced', async ({
   await phone.signIn(company.installer);
 
   await setUpPmu(phone, pmu);
-  await clickButton(page, 'Done');
+  await pressButton(page, 'Done');
 
   await expect(page.getByRole('radio', {name: 'Active · 1'})).toBeChecked();
   await expect(
@@ -80,7 +74,7 @@ test('blocks a time-of-use setup without peak times', async ({
   await fillWizard(page);
 
   await page.getByRole('radio', {name: 'Time of use'}).click();
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect(page.getByText('Enter the start time')).toBeVisible();
   await expect(page.getByText('Enter the end time')).toBeVisible();
@@ -100,10 +94,10 @@ test('resumes an unfinished setup after a restart', async ({
 
   await phone.restartApp();
   await phone.openTab('Scan');
-  await clickButton(page, /^Alder Lane garage, Unfinished setup/);
-  await clickButton(page, 'Resume setup');
+  await pressButton(page, /^Alder Lane garage, Unfinished setup/);
+  await pressButton(page, 'Resume setup');
   await expect(getField(page, 'Backup reserve')).toHaveValue('20');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await phone.presentTag(pmu);
 
   await expect(getHeading(page, 'PMU is set up')).toBeVisible();

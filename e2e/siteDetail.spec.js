@@ -1,8 +1,13 @@
-import {getRow} from './support/customerSteps';
+import {changeMaxLoad} from './support/configurationActions';
 import {expect, test} from './support/fixtures';
-import {getVisibleText} from './support/pageActions';
-import {clickButton, getField, setUpPmu} from './support/setupSteps';
-import {changeMaxLoad, closeSite, openSite} from './support/siteSteps';
+import {
+  getField,
+  getRow,
+  getVisibleText,
+  pressButton,
+} from './support/pageActions';
+import {setUpPmu} from './support/setupActions';
+import {closeSite, openSite} from './support/siteActions';
 
 test('moves a decommissioned site to Past and frees its serial', async ({
   company,
@@ -13,8 +18,8 @@ test('moves a decommissioned site to Past and frees its serial', async ({
   await phone.signIn(company.installer);
   await openSite(page, 'Alder Lane garage');
 
-  await clickButton(page, 'Mark decommissioned');
-  await clickButton(page, 'Decommission');
+  await pressButton(page, 'Mark decommissioned');
+  await pressButton(page, 'Decommission');
 
   await getVisibleText(page, 'Past installation').waitFor();
   await closeSite(page);
@@ -44,9 +49,9 @@ test("goes from Pending device through Pending to Synced on a teammate's tap", a
   ).toBeVisible();
 
   await secondPhone.setConditions({isOnline: false});
-  await clickButton(secondPhone.page, 'Apply to PMU');
+  await pressButton(secondPhone.page, 'Apply to PMU');
   await secondPhone.presentTag(site.pmu);
-  await clickButton(secondPhone.page, 'Done');
+  await pressButton(secondPhone.page, 'Done');
   await expect(getVisibleText(secondPhone.page, 'Pending')).toBeVisible();
   await secondPhone.setConditions({isOnline: true});
 
@@ -93,6 +98,6 @@ test('still shows a late conflict after a restart', async ({
   await expect(
     getVisibleText(page, 'Site changed by another installer'),
   ).toBeVisible();
-  await clickButton(page, 'Review draft');
+  await pressButton(page, 'Review draft');
   await expect(getField(page, 'Max load')).toHaveValue('40');
 });

@@ -1,10 +1,6 @@
-import {
-  clickButton,
-  openTeam,
-  sendInvite,
-  setPassword,
-} from './support/accountActions';
+import {openTeam, sendInvite, setPassword} from './support/accountActions';
 import {expect, test} from './support/fixtures';
+import {pressButton} from './support/pageActions';
 
 test('has no Team entry for an installer', async ({company, phone, page}) => {
   await phone.signIn(company.installer);
@@ -48,9 +44,9 @@ test.describe('a lead', () => {
     await secondPhone.signIn(company.installer);
     await secondPhone.openTab('Account');
 
-    await clickButton(page, 'Jo Berg, Installer');
-    await clickButton(page, 'Make lead');
-    await clickButton(page, 'Change role');
+    await pressButton(page, 'Jo Berg, Installer');
+    await pressButton(page, 'Make lead');
+    await pressButton(page, 'Change role');
 
     await expect(
       secondPhone.page.getByRole('button', {name: /^Team/}),
@@ -64,9 +60,9 @@ test.describe('a lead', () => {
   }) => {
     await secondPhone.signIn(company.installer);
 
-    await clickButton(page, 'Jo Berg, Installer');
-    await clickButton(page, 'Remove from team');
-    await clickButton(page, 'Remove');
+    await pressButton(page, 'Jo Berg, Installer');
+    await pressButton(page, 'Remove from team');
+    await pressButton(page, 'Remove');
 
     await expect(
       secondPhone.page.getByText('You were signed out'),
@@ -74,9 +70,9 @@ test.describe('a lead', () => {
   });
 
   test('cannot remove the last lead', async ({page}) => {
-    await clickButton(page, 'Sam Okafor (you), Lead');
-    await clickButton(page, 'Remove from team');
-    await clickButton(page, 'Remove');
+    await pressButton(page, 'Sam Okafor (you), Lead');
+    await pressButton(page, 'Remove from team');
+    await pressButton(page, 'Remove');
 
     await expect(
       page.getByText('The team needs at least one lead'),

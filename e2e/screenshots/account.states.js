@@ -1,5 +1,5 @@
-import {clickButton} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
+import {pressButton} from '../support/pageActions';
 
 test('Account of a lead', async ({company, phone, page, captureState}) => {
   await phone.signIn(company.lead);
@@ -9,21 +9,21 @@ test('Account of a lead', async ({company, phone, page, captureState}) => {
 
   await phone.setConditions({isOnline: false});
   await phone.openTab('Customers');
-  await clickButton(page, 'Add customer');
+  await pressButton(page, 'Add customer');
   await page.getByLabel('Customer name').fill('Mei Lin');
   await page.getByLabel('Billing address').fill('3 Orchard Row, Bath');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect(page.getByLabel('Customer name')).toBeHidden();
   await phone.restartApp();
   await phone.openTab('Account');
   await expect(page.getByText('1 change waiting to sync')).toBeVisible();
   await captureState('account-pending');
 
-  await clickButton(page, 'Sign out');
+  await pressButton(page, 'Sign out');
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureState('account-sign-out-warning');
 
-  await clickButton(page, 'Stay signed in');
+  await pressButton(page, 'Stay signed in');
   await phone.setConditions({transportMode: 'hanging'});
   await phone.setConditions({isOnline: true});
   await expect(page.getByText('Syncing…')).toBeVisible();
@@ -42,7 +42,7 @@ test('Account of an installer', async ({
   await captureState('account-installer');
 
   await phone.setConditions({transportMode: 'unreachable'});
-  await clickButton(page, 'Sync now');
+  await pressButton(page, 'Sync now');
   await expect(page.getByText("Can't reach the server")).toBeVisible();
   await captureState('account-sync-failed');
 });
@@ -50,7 +50,7 @@ test('Account of an installer', async ({
 test('Help', async ({company, phone, page, captureState}) => {
   await phone.signIn(company.installer);
   await phone.openTab('Account');
-  await clickButton(page, /^Help/);
+  await pressButton(page, /^Help/);
   await expect(page.getByText('Where to hold the phone')).toBeVisible();
   await captureState('help');
 

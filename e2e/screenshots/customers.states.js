@@ -1,6 +1,6 @@
-import {getRow, openCustomer} from '../support/customerSteps';
+import {openCustomer} from '../support/customerActions';
 import {expect, test} from '../support/fixtures';
-import {clickButton, getField} from '../support/setupSteps';
+import {getField, getRow, pressButton} from '../support/pageActions';
 
 const LANDLORD_NAME = 'Redcliffe Wharf Residents’ Management Company Limited';
 
@@ -12,7 +12,7 @@ test('Customers before there are any', async ({
 }) => {
   await page.route('**/sync*', () => {});
   await phone.submitSignIn(company.lead);
-  await clickButton(page, 'Continue while it downloads');
+  await pressButton(page, 'Continue while it downloads');
   await phone.openTab('Customers');
   await expect(
     page.getByRole('progressbar', {name: 'Loading customers'}),
@@ -43,16 +43,16 @@ test.describe('on the demo firm', () => {
     await expect(page.getByText('No matching customers')).toBeVisible();
     await captureState('customers-no-match');
 
-    await clickButton(page, 'Clear search');
+    await pressButton(page, 'Clear search');
     await phone.setConditions({isOnline: false});
     await getRow(page, 'Harbour Foods Ltd').click();
-    await clickButton(page, 'Edit customer');
+    await pressButton(page, 'Edit customer');
     await getField(page, 'Phone').fill('0117 496 0143');
-    await clickButton(page, 'Save');
+    await pressButton(page, 'Save');
     await expect(page.getByText('Map unavailable offline')).toBeVisible();
     await captureState('customer-detail-offline');
 
-    await clickButton(page, 'Back');
+    await pressButton(page, 'Back');
     await expect(getRow(page, 'Harbour Foods Ltd')).toContainText('Pending');
     await captureState('customers-offline');
   });
@@ -64,17 +64,17 @@ test.describe('on the demo firm', () => {
     ).toBeVisible();
     await captureState('customer-detail');
 
-    await clickButton(page, 'Delete customer');
+    await pressButton(page, 'Delete customer');
     await expect(page.getByRole('dialog')).toContainText('Reassign');
     await captureState('customer-delete-refused');
 
-    await clickButton(page, 'Close');
-    await clickButton(page, 'Back');
+    await pressButton(page, 'Close');
+    await pressButton(page, 'Back');
     await getRow(page, 'Piotr Kowalski').click();
     await expect(page.getByText('No sites yet')).toBeVisible();
     await captureState('customer-detail-no-sites');
 
-    await clickButton(page, 'Delete customer');
+    await pressButton(page, 'Delete customer');
     await expect(page.getByRole('dialog')).toContainText(
       'Delete this customer?',
     );
@@ -93,20 +93,20 @@ test.describe('on the demo firm', () => {
       .evaluate(heading => heading.scrollIntoView());
     await captureState('customer-detail-many-sites');
 
-    await clickButton(page, 'Delete customer');
+    await pressButton(page, 'Delete customer');
     await expect(page.getByRole('dialog')).toContainText('Reassign');
     await captureState('customer-delete-refused-many-sites');
   });
 
   test('Customer form', async ({phone, page, captureState}) => {
     await phone.openTab('Customers');
-    await clickButton(page, 'Add customer');
+    await pressButton(page, 'Add customer');
     await expect(getField(page, 'Customer name')).toBeVisible();
     await captureState('customer-form-new');
 
     await getField(page, 'Phone').fill('ask reception');
     await getField(page, 'Email').fill('tomas@ortega');
-    await clickButton(page, 'Save');
+    await pressButton(page, 'Save');
     await expect(page.getByText('Enter the billing address')).toBeVisible();
     await captureState('customer-form-errors');
 
@@ -114,10 +114,10 @@ test.describe('on the demo firm', () => {
     await expect(page.getByText('Already a customer?')).toBeVisible();
     await captureState('customer-form-duplicate');
 
-    await clickButton(page, 'Back');
-    await clickButton(page, 'Discard');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Discard');
     await getRow(page, LANDLORD_NAME).click();
-    await clickButton(page, 'Edit customer');
+    await pressButton(page, 'Edit customer');
     await expect(getField(page, 'Customer name')).toHaveValue(LANDLORD_NAME);
     await captureState('customer-form-edit');
   });
@@ -139,13 +139,13 @@ test('Customer changed on the server', async ({
     });
   });
   await openCustomer(phone, 'Priya Raman');
-  await clickButton(page, 'Edit customer');
+  await pressButton(page, 'Edit customer');
   await getField(page, 'Phone').fill('07700 900124');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect(page.getByText('Some details were not accepted')).toBeVisible();
   await captureState('customer-detail-failed');
 
-  await clickButton(page, 'Edit customer');
+  await pressButton(page, 'Edit customer');
   await expect(getField(page, 'Phone')).toHaveValue('07700 900124');
   await captureState('customer-form-rejected');
 
@@ -153,7 +153,7 @@ test('Customer changed on the server', async ({
   await expect(page.getByText('Deleted by another installer')).toBeVisible();
   await captureState('customer-form-deleted');
 
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await expect(
     page.getByRole('heading', {name: 'Priya Raman was deleted'}),
   ).toBeVisible();

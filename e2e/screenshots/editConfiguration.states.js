@@ -1,11 +1,12 @@
-import {openSite, signInAndEdit} from '../support/configurationSteps';
+import {openEditConfiguration} from '../support/configurationActions';
 import {expect, test} from '../support/fixtures';
 import {
-  expectHeading,
   getField,
+  getHeading,
   getVisibleText,
   pressButton,
 } from '../support/pageActions';
+import {openSite} from '../support/siteActions';
 
 const TIME_OF_USE = {
   tariffMode: 'timeOfUse',
@@ -21,7 +22,7 @@ test('Edit configuration: changes and conflict', async ({
   captureState,
 }) => {
   const site = await company.createSite({version: 3, settings: TIME_OF_USE});
-  await signInAndEdit(phone, company.lead, site);
+  await openEditConfiguration(phone, company.lead, site);
   await expect(page.getByText('No changes yet')).toBeVisible();
   await captureState('configuration-unchanged');
 
@@ -30,7 +31,7 @@ test('Edit configuration: changes and conflict', async ({
   await captureState('configuration-changed');
 
   await pressButton(page, 'Back');
-  await expectHeading(page, 'Discard changes?');
+  await expect(getHeading(page, 'Discard changes?')).toBeVisible();
   await captureState('configuration-discard');
   await pressButton(page, 'Keep editing');
 
@@ -42,7 +43,9 @@ test('Edit configuration: changes and conflict', async ({
   await captureState('configuration-conflict-arrived');
 
   await pressButton(page, 'Apply live');
-  await expectHeading(page, 'Site changed by another installer');
+  await expect(
+    getHeading(page, 'Site changed by another installer'),
+  ).toBeVisible();
   await captureState('write-conflict');
 
   await pressButton(page, 'Review changes');
@@ -57,7 +60,7 @@ test('Edit configuration: errors, times and draft', async ({
   captureState,
 }) => {
   const site = await company.createSite({name: LONG_NAME});
-  await signInAndEdit(phone, company.lead, site);
+  await openEditConfiguration(phone, company.lead, site);
   await getField(page, 'Max load').fill('120');
   await getField(page, 'Grid limit').fill('7.25');
   await page.getByRole('radio', {name: 'Time of use'}).click();
@@ -66,7 +69,7 @@ test('Edit configuration: errors, times and draft', async ({
   await captureState('configuration-errors');
 
   await pressButton(page, 'Pick the start time');
-  await expectHeading(page, 'Peak starts');
+  await expect(getHeading(page, 'Peak starts')).toBeVisible();
   await captureState('configuration-time-picker');
   await pressButton(page, 'Close');
 
@@ -80,7 +83,7 @@ test('Edit configuration: errors, times and draft', async ({
   await captureState('configuration-all-changed');
 
   await phone.restartApp();
-  await openSite(page, site);
+  await openSite(page, site.name);
   await pressButton(page, 'Edit configuration');
   await expect(getVisibleText(page, 'Your draft was kept')).toBeVisible();
   await captureState('configuration-draft');
@@ -99,13 +102,13 @@ test('Edit configuration: copy settings', async ({
     pmuSerial: 'PMU-31C0D4',
     settings: {maxLoadAmps: 63, gridLimitKw: 22.5, ...TIME_OF_USE},
   });
-  await signInAndEdit(phone, company.lead, site);
+  await openEditConfiguration(phone, company.lead, site);
   await pressButton(page, 'Copy settings from another site');
-  await expectHeading(page, 'Copy settings');
+  await expect(getHeading(page, 'Copy settings')).toBeVisible();
   await captureState('copy-settings');
 
   await page.getByRole('searchbox', {name: 'Search sites'}).fill('orchard');
-  await expectHeading(page, 'No matching sites');
+  await expect(getHeading(page, 'No matching sites')).toBeVisible();
   await captureState('copy-settings-no-match');
 
   await pressButton(page, 'Clear search');

@@ -1,6 +1,7 @@
-import {getRow, openEditSite} from '../support/customerSteps';
+import {pickCustomer} from '../support/customerActions';
 import {expect, test} from '../support/fixtures';
-import {clickButton, getField} from '../support/setupSteps';
+import {getField, getRow, pressButton} from '../support/pageActions';
+import {openEditSite} from '../support/siteActions';
 
 const LONG_SITE_NAME =
   'Redcliffe Wharf underground car park and EV charging bays';
@@ -15,20 +16,20 @@ test('Edit site', async ({company, phone, page, captureState}) => {
 
   await getField(page, 'Site name').fill('C');
   await getField(page, 'Address').fill('');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect(page.getByText("Enter the site's address")).toBeVisible();
   await captureState('edit-site-errors');
 
   await getField(page, 'Site name').fill('Canal Street pottery');
-  await clickButton(page, 'Use the billing address');
+  await pressButton(page, 'Use the billing address');
   await expect(page.getByRole('alert')).toHaveCount(0);
   await captureState('edit-site-changed');
 
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await expect(page.getByRole('dialog')).toContainText('Discard changes?');
   await captureState('edit-site-discard');
 
-  await clickButton(page, 'Keep editing');
+  await pressButton(page, 'Keep editing');
   await company.postOutboxItem('updateSite', {
     siteId,
     address: '2a Canal Street, Bristol',
@@ -58,8 +59,8 @@ test('Edit site after a rejection', async ({
   await phone.setConditions({isOnline: false});
   await openEditSite(page, LONG_SITE_NAME);
   await getRow(page, 'Change customer').click();
-  await getRow(page.getByRole('dialog'), 'Mei Lin').click();
-  await clickButton(page, 'Save');
+  await pickCustomer(page, 'Mei Lin');
+  await pressButton(page, 'Save');
   await company.postOutboxItem('deleteCustomer', {customerId: customer.id});
   await phone.setConditions({isOnline: true});
   await page.getByText('The customer was deleted').first().waitFor();

@@ -3,11 +3,11 @@ import moment from 'moment';
 import {confirmConfiguration} from '../../dev/server/records.mjs';
 import {
   applyLive,
-  openSite,
-  signInAndEdit,
-} from '../support/configurationSteps';
+  openEditConfiguration,
+} from '../support/configurationActions';
 import {expect, test} from '../support/fixtures';
-import {expectHeading, getField, pressButton} from '../support/pageActions';
+import {getField, getHeading, pressButton} from '../support/pageActions';
+import {openSite} from '../support/siteActions';
 
 const getPastTime = hourCount =>
   moment().subtract(hourCount, 'hours').toISOString();
@@ -26,7 +26,7 @@ test('History: changes and restore', async ({
     createdAt: getPastTime(24),
     settings: {tariffMode: 'timeOfUse', peakStart: '17:00', peakEnd: '21:00'},
   });
-  await signInAndEdit(phone, company.lead, site);
+  await openEditConfiguration(phone, company.lead, site);
   await phone.setConditions({isOnline: false});
   await getField(page, 'Max load').fill('40');
   await applyLive(phone, site.pmu);
@@ -82,9 +82,9 @@ test('History: other events', async ({company, phone, page, captureState}) => {
   await page.getByRole('radio', {name: /^Past/}).click();
 
   await phone.setConditions({areStorageReadsFailing: true});
-  await openSite(page, site);
+  await openSite(page, site.name);
   await pressButton(page, /^History/);
-  await expectHeading(page, "Couldn't open the history");
+  await expect(getHeading(page, "Couldn't open the history")).toBeVisible();
   await captureState('history-load-failed');
 
   await phone.setConditions({areStorageReadsFailing: false});

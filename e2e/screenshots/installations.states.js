@@ -1,6 +1,5 @@
 import {expect, test} from '../support/fixtures';
-import {getVisibleText} from '../support/pageActions';
-import {clickButton} from '../support/setupSteps';
+import {getVisibleText, pressButton} from '../support/pageActions';
 
 test('Installations of the demo firm', async ({
   company,
@@ -29,7 +28,7 @@ test('Installations of the demo firm', async ({
   await expect(getVisibleText(page, 'No site matches')).toBeVisible();
   await captureState('installations-no-match');
 
-  await clickButton(page, 'Clear search');
+  await pressButton(page, 'Clear search');
   await page.getByRole('radio', {name: 'Past · 3'}).click();
   await captureState('installations-past');
 });
@@ -43,7 +42,7 @@ test('Installations of a new firm', async ({
   // A handler that never answers holds the first download.
   await page.route('**/sync*', () => {});
   await phone.submitSignIn(company.lead);
-  await clickButton(page, 'Continue while it downloads');
+  await pressButton(page, 'Continue while it downloads');
   await expect(page.getByLabel('Loading installations')).toBeVisible();
   await captureState('installations-skeleton');
 

@@ -1,4 +1,4 @@
-import {openCustomer} from '../support/customerSteps';
+import {openCustomer} from '../support/customerActions';
 import {expect, test} from '../support/fixtures';
 
 const PIN = {lat: 51.4705, lng: -2.5931};

@@ -1,14 +1,9 @@
-import {getRow} from '../support/customerSteps';
+import {openPendingChanges} from '../support/accountActions';
+import {changeMaxLoad} from '../support/configurationActions';
 import {expect, test} from '../support/fixtures';
-import {getVisibleText} from '../support/pageActions';
-import {clickButton} from '../support/setupSteps';
-import {
-  changeMaxLoad,
-  closeSite,
-  openPendingChanges,
-  openSite,
-  setUpSite,
-} from '../support/siteSteps';
+import {getRow, getVisibleText, pressButton} from '../support/pageActions';
+import {setUpSite} from '../support/setupActions';
+import {closeSite, openSite} from '../support/siteActions';
 
 test('A change that runs out of retries', async ({
   company,
@@ -29,7 +24,7 @@ test('A change that runs out of retries', async ({
 
   // Each Retry uses up one attempt of the retry schedule.
   await expect(async () => {
-    await clickButton(page, 'Retry');
+    await pressButton(page, 'Retry');
     await expect(getVisibleText(page, "Can't reach the server")).toBeVisible({
       timeout: 1000,
     });
@@ -41,8 +36,8 @@ test('A change that runs out of retries', async ({
   await captureState('site-failed');
 
   await phone.setConditions({transportMode: 'normal'});
-  await clickButton(page, 'Retry');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Retry');
+  await pressButton(page, 'Back');
   await expect(getVisibleText(page, 'Nothing is waiting')).toBeVisible();
   await captureState('pending-changes-empty');
 });
@@ -96,9 +91,9 @@ test('A rejected new site', async ({company, phone, page, captureState}) => {
 
   await getRow(page, siteName).click();
   await captureState('site-rejected');
-  await clickButton(page, 'Discard');
+  await pressButton(page, 'Discard');
   await captureState('pending-changes-discard-dialog');
-  await clickButton(page, 'Discard it');
+  await pressButton(page, 'Discard it');
   await expect(page.getByText('This site is not on this phone')).toBeVisible();
   await captureState('site-discarded');
 });

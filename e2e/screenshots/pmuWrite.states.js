@@ -1,14 +1,14 @@
 import {createFakePmu} from '../../dev/fakes/fakePmu';
-import {signInAndEdit} from '../support/configurationSteps';
+import {openEditConfiguration} from '../support/configurationActions';
 import {expect, test} from '../support/fixtures';
-import {expectHeading, getField, pressButton} from '../support/pageActions';
+import {getField, getHeading, pressButton} from '../support/pageActions';
 
 async function startApplyLive(company, phone) {
   const site = await company.createSite({version: 3});
-  await signInAndEdit(phone, company.lead, site);
+  await openEditConfiguration(phone, company.lead, site);
   await getField(phone.page, 'Max load').fill('40');
   await pressButton(phone.page, 'Apply live');
-  await expectHeading(phone.page, 'Hold phone near the PMU');
+  await expect(getHeading(phone.page, 'Hold phone near the PMU')).toBeVisible();
   return site;
 }
 
@@ -21,23 +21,23 @@ test('NFC write: confirmed', async ({company, phone, page, captureState}) => {
   await captureState('write-confirming');
 
   await phone.nfc.resumeTap();
-  await expectHeading(page, 'Settings applied');
+  await expect(getHeading(page, 'Settings applied')).toBeVisible();
   await captureState('write-confirmed');
 });
 
 test('NFC write: unconfirmed', async ({company, phone, page, captureState}) => {
   const site = await startApplyLive(company, phone);
   await phone.presentTag(site.pmu, {pausesAt: 'write', leavesAt: 'afterWrite'});
-  await expectHeading(page, 'Keep holding');
+  await expect(getHeading(page, 'Keep holding')).toBeVisible();
   await captureState('write-writing');
 
   await phone.nfc.resumeTap();
-  await expectHeading(page, 'The PMU did not confirm');
+  await expect(getHeading(page, 'The PMU did not confirm')).toBeVisible();
   await captureState('write-unconfirmed');
 
   await pressButton(page, 'Write again');
   await phone.presentTag(site.pmu, {leavesAt: 'read'});
-  await expectHeading(page, 'Lost contact with the PMU');
+  await expect(getHeading(page, 'Lost contact with the PMU')).toBeVisible();
   await captureState('write-retry-failed');
 
   await pressButton(page, 'Close');
@@ -54,11 +54,11 @@ test('NFC write: unexpected version', async ({
   await startApplyLive(company, phone);
   await phone.setConditions({transportMode: 'hanging'});
   await phone.presentTag(createFakePmu({deviceVersion: 7}));
-  await expectHeading(page, 'Checking for changes…');
+  await expect(getHeading(page, 'Checking for changes…')).toBeVisible();
   await captureState('write-checking');
 
   await phone.setConditions({transportMode: 'normal'});
-  await expectHeading(page, 'The PMU has other settings');
+  await expect(getHeading(page, 'The PMU has other settings')).toBeVisible();
   await captureState('write-unexpected-version');
 });
 
@@ -72,11 +72,15 @@ test('NFC write: refused tags', async ({
   const states = [
     ['write-wrong-pmu', {serial: 'PMU-31C0D4'}, 'Wrong PMU'],
     ['write-read-only', {isWritable: false}, 'This PMU is locked'],
-    ['write-too-small', {capacityBytes: 100}, "The settings don't fit"],
+    [
+      'write-too-small',
+      {capacityBytes: 100},
+      "The settings don't fit on this PMU",
+    ],
   ];
   for (const [stateName, pmuOptions, heading] of states) {
     await phone.presentTag(createFakePmu({deviceVersion: 3, ...pmuOptions}));
-    await expectHeading(page, heading);
+    await expect(getHeading(page, heading)).toBeVisible();
     await captureState(stateName);
     await pressButton(page, 'Close');
     await pressButton(page, 'Apply live');
@@ -86,16 +90,18 @@ test('NFC write: refused tags', async ({
 test('NFC write: without NFC', async ({company, phone, page, captureState}) => {
   await startApplyLive(company, phone);
   await phone.setConditions({nfcAvailability: 'disabled'});
-  await expectHeading(page, 'Turn on NFC');
+  await expect(getHeading(page, 'Turn on NFC')).toBeVisible();
   await captureState('write-nfc-off');
   await pressButton(page, 'Close');
 
   await phone.setConditions({nfcAvailability: 'unsupported'});
   await pressButton(page, 'Apply live');
-  await expectHeading(page, "This phone can't read PMUs");
+  await expect(getHeading(page, "This phone can't read PMUs")).toBeVisible();
   await captureState('write-no-nfc');
 
   await pressButton(page.getByRole('dialog'), 'Save without device');
-  await expectHeading(page, 'Saved. The PMU has not been changed.');
+  await expect(
+    getHeading(page, 'Saved. The PMU has not been changed.'),
+  ).toBeVisible();
   await captureState('configuration-saved-without-device');
 });

@@ -1,12 +1,8 @@
-import {createBlankTag} from '../../dev/fakes/fakeTags';
 import {createFakePmu} from '../../dev/fakes/fakePmu';
+import {createBlankTag} from '../../dev/fakes/fakeTags';
 import {expect, test} from '../support/fixtures';
-import {
-  clickButton,
-  getField,
-  getHeading,
-  scanTag,
-} from '../support/setupSteps';
+import {getField, getHeading, pressButton} from '../support/pageActions';
+import {scanTag} from '../support/setupActions';
 
 const LONG_SITE_NAME =
   'St Bartholomew’s Community Centre, east wing plant room 12';
@@ -21,22 +17,22 @@ test('Scan', async ({company, phone, page, captureState}) => {
   await phone.openTab('Scan');
   await captureHeading('Hold phone near the PMU', 'scan-waiting');
 
-  await clickButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
   await captureHeading('Scan cancelled', 'scan-cancelled');
 
-  await clickButton(page, 'Scan again');
+  await pressButton(page, 'Scan again');
   await phone.presentTag(createBlankTag());
   await captureHeading('Not a supported PMU', 'scan-unsupported-tag');
 
-  await clickButton(page, 'Scan again');
+  await pressButton(page, 'Scan again');
   await phone.presentTag(createFakePmu(), {leavesAt: 'read'});
   await captureHeading('Lost contact with the PMU', 'scan-tag-lost');
 
-  await clickButton(page, 'Scan again');
+  await pressButton(page, 'Scan again');
   await phone.nfc.failNextSession('timeout');
   await captureHeading('No PMU found', 'scan-timed-out');
 
-  await clickButton(page, 'Scan again');
+  await pressButton(page, 'Scan again');
   await phone.setConditions({nfcAvailability: 'disabled', isOnline: false});
   await captureHeading('Turn on NFC', 'scan-nfc-off');
 
@@ -50,9 +46,9 @@ test('Scan of an erased tag', async ({company, phone, page, captureState}) => {
   const site = await company.createSite({name: LONG_SITE_NAME});
   await phone.signIn(company.installer);
   await scanTag(phone, site.pmu);
-  await clickButton(page, 'Edit configuration');
+  await pressButton(page, 'Edit configuration');
   await getField(page, 'Max load').fill('40');
-  await clickButton(page, 'Apply live');
+  await pressButton(page, 'Apply live');
   await phone.presentTag(site.pmu, {leavesAt: 'duringWrite'});
   await expect(getHeading(page, 'The PMU did not confirm')).toBeVisible();
   await phone.restartApp();
@@ -70,11 +66,11 @@ test('Manual serial', async ({company, phone, page, captureState}) => {
   await phone.signIn(company.installer);
   await phone.openTab('Scan');
 
-  await clickButton(page, 'Enter serial instead');
+  await pressButton(page, 'Enter serial instead');
   await expect(getField(page, 'PMU serial')).toBeVisible();
   await captureState('manual-serial-empty');
 
-  await clickButton(page, 'Continue');
+  await pressButton(page, 'Continue');
   await expect(
     page.getByText("Enter the serial from the PMU's label"),
   ).toBeVisible();
@@ -87,7 +83,7 @@ test('Manual serial', async ({company, phone, page, captureState}) => {
   await captureState('manual-serial-suggestions');
 
   await getField(page, 'PMU serial').fill('pmu-c40e12');
-  await clickButton(page, 'Continue');
+  await pressButton(page, 'Continue');
   await expect(getHeading(page, 'Device')).toBeVisible();
   await captureState('setup-device-typed');
 });

@@ -1,13 +1,7 @@
 import {createFakePmu} from '../../dev/fakes/fakePmu';
 import {expect, test} from '../support/fixtures';
-import {
-  clickButton,
-  fillLimits,
-  fillWizard,
-  getField,
-  getHeading,
-  scanTag,
-} from '../support/setupSteps';
+import {getField, getHeading, pressButton} from '../support/pageActions';
+import {fillLimits, fillWizard, scanTag} from '../support/setupActions';
 
 const LONG_SERIAL = 'PMU-2027-BRISTOL-THREE-PHASE-000000-7F21A9';
 const LONG_SITE_FIELDS = {
@@ -24,29 +18,29 @@ test('New setup', async ({company, phone, page, captureState}) => {
   await expect(getHeading(page, 'Device')).toBeVisible();
   await captureState('setup-device');
 
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
   await phone.presentTag(pmu);
   await expect(page.getByText('This PMU already has settings')).toBeVisible();
   await captureState('setup-device-has-settings');
 
-  await clickButton(page, 'Next');
+  await pressButton(page, 'Next');
   await expect(getHeading(page, 'Customer and site')).toBeVisible();
-  await clickButton(page, 'Next');
+  await pressButton(page, 'Next');
   await expect(page.getByText('Enter a site name')).toBeVisible();
   await captureState('setup-site-errors');
 
-  await clickButton(page, 'Choose customer');
-  await clickButton(page, /^Priya Raman/);
-  await clickButton(page, 'Use the billing address');
-  await clickButton(page, /^Use my location/);
+  await pressButton(page, 'Choose customer');
+  await pressButton(page, /^Priya Raman/);
+  await pressButton(page, 'Use the billing address');
+  await pressButton(page, /^Use my location/);
   await expect(page.getByRole('button', {name: 'Remove pin'})).toBeVisible();
   await getField(page, 'Site name').fill('Alder Lane garage');
   await getHeading(page, 'Customer and site').click();
   await captureState('setup-site');
 
-  await clickButton(page, 'Next');
+  await pressButton(page, 'Next');
   await page.getByRole('radio', {name: 'Time of use'}).click();
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await expect(page.getByText('Enter the max load')).toBeVisible();
   await captureState('setup-configuration-errors');
 
@@ -56,7 +50,7 @@ test('New setup', async ({company, phone, page, captureState}) => {
   await getHeading(page, 'Configuration').click();
   await captureState('setup-configuration');
 
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await phone.presentTag(pmu);
   await expect(page.getByText('Synced').filter({visible: true})).toBeVisible();
   await captureState('setup-result-applied');
@@ -70,26 +64,26 @@ test('Unfinished setup', async ({company, phone, page, captureState}) => {
   );
   await fillWizard(page, LONG_SITE_FIELDS);
 
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
   await expect(getHeading(page, 'Leave this setup?')).toBeVisible();
   await captureState('setup-discard');
 
-  await clickButton(page, 'Finish later');
+  await pressButton(page, 'Finish later');
   await expect(getHeading(page, 'Hold phone near the PMU')).toBeVisible();
   await captureState('scan-unfinished-setup');
 
-  await clickButton(page, /Unfinished setup/);
+  await pressButton(page, /Unfinished setup/);
   await expect(getHeading(page, 'Device')).toBeVisible();
   await captureState('setup-resume');
 
-  await clickButton(page, 'Start over');
+  await pressButton(page, 'Start over');
   await expect(getHeading(page, 'Start over?')).toBeVisible();
   await captureState('setup-start-over');
 
-  await clickButton(page, 'Keep it');
-  await clickButton(page, 'Resume setup');
+  await pressButton(page, 'Keep it');
+  await pressButton(page, 'Resume setup');
   await phone.setConditions({isOnline: false});
-  await clickButton(page, 'Save without device');
+  await pressButton(page, 'Save without device');
   await expect(page.getByRole('button', {name: 'View site'})).toBeVisible();
   await captureState('setup-result-without-device');
 });
@@ -119,7 +113,7 @@ test('Setup after an interrupted write', async ({
   await phone.signIn(company.installer);
   await scanTag(phone, pmu);
   await fillWizard(page);
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await phone.presentTag(pmu, {leavesAt: 'duringWrite'});
   await expect(getHeading(page, 'The PMU did not confirm')).toBeVisible();
   await phone.restartApp();

@@ -1,7 +1,8 @@
 import {createFakePmu} from '../../dev/fakes/fakePmu';
-import {getRow} from '../support/customerSteps';
+import {pickCustomer} from '../support/customerActions';
 import {expect, test} from '../support/fixtures';
-import {clickButton, getField, scanTag} from '../support/setupSteps';
+import {getField, getRow, pressButton} from '../support/pageActions';
+import {scanTag} from '../support/setupActions';
 
 const LOCATION_FAILURES = [
   {
@@ -25,11 +26,11 @@ test.beforeEach(async ({company, phone, page}) => {
   await company.loadDemoData();
   await phone.signIn(company.installer);
   await scanTag(phone, createFakePmu({serial: 'PMU-C41D07'}));
-  await clickButton(page, 'Next');
+  await pressButton(page, 'Next');
 });
 
 test('Customer in New setup', async ({page, captureState}) => {
-  await clickButton(page, 'Choose customer');
+  await pressButton(page, 'Choose customer');
   await expect(getRow(page.getByRole('dialog'), 'Amina Hassan')).toBeVisible();
   await captureState('setup-customer-picker');
 
@@ -39,7 +40,7 @@ test('Customer in New setup', async ({page, captureState}) => {
   await expect(page.getByText('No matching customers')).toBeVisible();
   await captureState('setup-customer-picker-no-match');
 
-  await clickButton(page, 'Add a customer');
+  await pressButton(page, 'Add a customer');
   await expect(getField(page, 'Customer name')).toBeVisible();
   await captureState('setup-new-customer');
 
@@ -50,15 +51,15 @@ test('Customer in New setup', async ({page, captureState}) => {
   await expect(page.getByText('Already a customer?')).toBeVisible();
   await captureState('setup-new-customer-duplicate');
 
-  await clickButton(page, 'Use this customer');
+  await pressButton(page, 'Use this customer');
   await expect(getRow(page, 'Change customer')).toBeVisible();
   await captureState('setup-customer-long-name');
 });
 
 test('Location in New setup', async ({phone, page, captureState}) => {
   const locateButton = getRow(page, 'Use my location');
-  await clickButton(page, 'Choose customer');
-  await getRow(page.getByRole('dialog'), 'Piotr Kowalski').click();
+  await pressButton(page, 'Choose customer');
+  await pickCustomer(page, 'Piotr Kowalski');
   await getField(page, 'Site name').fill('Wells Road garage');
 
   for (const {status, title, stateName} of LOCATION_FAILURES) {
@@ -73,7 +74,7 @@ test('Location in New setup', async ({phone, page, captureState}) => {
   await expect(locateButton).toContainText('Pinned to within 8 m');
   await captureState('setup-location-located');
 
-  await clickButton(page, 'Remove pin');
+  await pressButton(page, 'Remove pin');
   await phone.setConditions({locationDelayMs: 600000});
   await locateButton.click();
   await expect(locateButton).toContainText('Finding your location…');

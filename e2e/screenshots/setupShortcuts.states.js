@@ -1,13 +1,7 @@
 import {createFakePmu} from '../../dev/fakes/fakePmu';
 import {expect, test} from '../support/fixtures';
-import {
-  clickButton,
-  fillWizard,
-  getField,
-  getHeading,
-  scanTag,
-  setUpPmu,
-} from '../support/setupSteps';
+import {getField, getHeading, pressButton} from '../support/pageActions';
+import {fillWizard, scanTag, setUpPmu} from '../support/setupActions';
 
 test('Repeat setup', async ({company, phone, page, captureState}) => {
   const firstPmu = createFakePmu();
@@ -18,7 +12,7 @@ test('Repeat setup', async ({company, phone, page, captureState}) => {
     address: 'Brunel Court, 120 Cumberland Road, Bristol BS1 6UX',
   });
 
-  await clickButton(page, 'Next PMU, same settings');
+  await pressButton(page, 'Next PMU, same settings');
   await expect(getHeading(page, 'Hold phone near the PMU')).toBeVisible();
   await captureState('repeat-setup-scan');
 
@@ -26,14 +20,14 @@ test('Repeat setup', async ({company, phone, page, captureState}) => {
   await expect(getHeading(page, 'This PMU is already on a site')).toBeVisible();
   await captureState('repeat-setup-serial-in-use');
 
-  await clickButton(page, 'Scan again');
+  await pressButton(page, 'Scan again');
   await phone.presentTag(
     createFakePmu({serial: 'PMU-C40E12', deviceVersion: 2}),
   );
   await expect(getHeading(page, 'Flat 8')).toBeVisible();
   await captureState('repeat-setup-review');
 
-  await clickButton(page, 'Edit customer and site');
+  await pressButton(page, 'Edit customer and site');
   await expect(getField(page, 'Site name')).toBeVisible();
   await captureState('repeat-setup-edit');
 });
@@ -45,25 +39,25 @@ test('Replace PMU', async ({company, phone, page, captureState}) => {
   });
   await company.createSite({name: 'Harbour Bakery', pmuSerial: 'PMU-31C0D4'});
   await phone.signIn(company.installer);
-  await clickButton(page, /^St Bartholomew/);
+  await pressButton(page, /^St Bartholomew/);
 
-  await clickButton(page, /^Replace PMU/);
+  await pressButton(page, /^Replace PMU/);
   await expect(getHeading(page, 'Settings for the new PMU')).toBeVisible();
   await captureState('replace-pmu-start');
 
-  await clickButton(page, 'Enter serial instead');
+  await pressButton(page, 'Enter serial instead');
   await getField(page, 'PMU serial').fill('PMU-31C0D4');
-  await clickButton(page, 'Continue');
+  await pressButton(page, 'Continue');
   await expect(page.getByText(/already installed at Harbour/)).toBeVisible();
   await captureState('replace-pmu-serial-in-use');
 
   await getField(page, 'PMU serial').fill('31C0D4');
-  await clickButton(page, 'Continue');
+  await pressButton(page, 'Continue');
   await expect(page.getByText('Check the serial')).toBeVisible();
   await captureState('replace-pmu-similar-serial');
 
-  await clickButton(page, 'Choose another PMU');
-  await clickButton(page, 'Scan new PMU');
+  await pressButton(page, 'Choose another PMU');
+  await pressButton(page, 'Scan new PMU');
   await phone.presentTag(createFakePmu({serial: 'PMU-C40E12'}));
   await expect(page.getByText('PMU-C40E12 · P200')).toBeVisible();
   await captureState('replace-pmu-review');
@@ -75,11 +69,11 @@ test('Correct serial', async ({company, phone, page, captureState}) => {
   await company.createSite({name: 'Harbour Bakery'});
   await scanTag(phone, createFakePmu());
   await fillWizard(page);
-  await clickButton(page, 'Save without device');
-  await clickButton(page, 'View site');
+  await pressButton(page, 'Save without device');
+  await pressButton(page, 'View site');
   await phone.setConditions({isOnline: true});
 
-  await clickButton(page, 'Fix');
+  await pressButton(page, 'Fix');
   await expect(getHeading(page, 'Correct serial')).toBeVisible();
   await captureState('replace-pmu-correction');
 });

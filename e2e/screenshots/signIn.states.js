@@ -1,5 +1,5 @@
-import {clickButton, fillEmail} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
+import {getField, pressButton} from '../support/pageActions';
 
 const MAX_FAILED_LOGIN_COUNT = 10;
 
@@ -7,7 +7,7 @@ test('Sign in', async ({company, phone, page, captureState}) => {
   await expect(page.getByRole('heading', {name: 'Sign in'})).toBeVisible();
   await captureState('sign-in-empty');
 
-  await clickButton(page, 'Sign in');
+  await pressButton(page, 'Sign in');
   await expect(page.getByText('Enter your password')).toBeVisible();
   await captureState('sign-in-field-errors');
 
@@ -16,12 +16,12 @@ test('Sign in', async ({company, phone, page, captureState}) => {
   await captureState('sign-in-wrong-credentials');
 
   await phone.setConditions({transportMode: 'unreachable'});
-  await clickButton(page, 'Sign in');
+  await pressButton(page, 'Sign in');
   await expect(page.getByText("Can't reach the server")).toBeVisible();
   await captureState('sign-in-unreachable');
 
   await phone.setConditions({transportMode: 'hanging'});
-  await clickButton(page, 'Sign in');
+  await pressButton(page, 'Sign in');
   await expect(page.getByRole('button', {name: 'Sign in'})).toBeDisabled();
   await captureState('sign-in-submitting');
 });
@@ -58,17 +58,17 @@ test('Signed out by the server', async ({
 });
 
 test('Reset password', async ({phone, page, captureState}) => {
-  await clickButton(page, 'Forgot password?');
-  await fillEmail(page, 'sam@northside.example');
+  await pressButton(page, 'Forgot password?');
+  await getField(page, 'Email').fill('sam@northside.example');
   await captureState('reset-password-form');
 
   await phone.setConditions({transportMode: 'unreachable'});
-  await clickButton(page, 'Send reset link');
+  await pressButton(page, 'Send reset link');
   await expect(page.getByText("Can't reach the server")).toBeVisible();
   await captureState('reset-password-unreachable');
 
   await phone.setConditions({transportMode: 'normal'});
-  await clickButton(page, 'Send reset link');
+  await pressButton(page, 'Send reset link');
   await expect(page.getByText('Check your email')).toBeVisible();
   await captureState('reset-password-sent');
 });

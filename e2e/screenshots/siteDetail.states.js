@@ -1,7 +1,7 @@
+import {changeMaxLoad} from '../support/configurationActions';
 import {expect, test} from '../support/fixtures';
-import {getVisibleText} from '../support/pageActions';
-import {clickButton, getField} from '../support/setupSteps';
-import {changeMaxLoad, closeSite, openSite} from '../support/siteSteps';
+import {getField, getVisibleText, pressButton} from '../support/pageActions';
+import {closeSite, openSite} from '../support/siteActions';
 
 const LONG_SITE_NAME =
   'Redcliffe Wharf underground car park and EV charging bays';
@@ -29,9 +29,9 @@ test('Site detail of the demo firm', async ({
 
   await openSite(page, LONG_SITE_NAME);
   await captureState('site-long-name');
-  await clickButton(page, 'Mark decommissioned');
+  await pressButton(page, 'Mark decommissioned');
   await captureState('site-decommission-dialog');
-  await clickButton(page, 'Cancel');
+  await pressButton(page, 'Cancel');
   await captureState('site-actions');
   await closeSite(page);
 
@@ -56,7 +56,7 @@ test('Site detail during a visit', async ({
   await captureState('site-pending');
   await phone.setConditions({isOnline: true});
 
-  await clickButton(page, 'Edit configuration');
+  await pressButton(page, 'Edit configuration');
   await getField(page, 'Max load').fill('45');
   await expect
     .poll(async () => JSON.stringify(await phone.storage.getEntries()))
@@ -65,8 +65,8 @@ test('Site detail during a visit', async ({
   await openSite(page, site.name);
   await expect(getVisibleText(page, 'Unsaved draft')).toBeVisible();
   await captureState('site-draft');
-  await clickButton(page, 'Discard draft');
-  await clickButton(page, 'Discard it');
+  await pressButton(page, 'Discard draft');
+  await pressButton(page, 'Discard it');
 
   await company.postOutboxItem('recordPmuWriteAttempt', {
     pmuSerial: site.pmuSerial,
@@ -75,7 +75,7 @@ test('Site detail during a visit', async ({
   await expect(page.getByText('The last write')).toBeVisible();
   await captureState('site-unconfirmed-write');
 
-  await clickButton(page, 'Read PMU');
+  await pressButton(page, 'Read PMU');
   await captureState('site-read-pmu');
   site.pmu.resetToFactory();
   await phone.presentTag(site.pmu);

@@ -1,10 +1,6 @@
-import {
-  clickButton,
-  fillEmail,
-  openTeam,
-  sendInvite,
-} from '../support/accountActions';
+import {openTeam, sendInvite} from '../support/accountActions';
 import {expect, test} from '../support/fixtures';
+import {getField, pressButton} from '../support/pageActions';
 
 const LONG_EMAIL = 'alexandra.featherstonehaugh@northside.example';
 
@@ -12,44 +8,44 @@ test.beforeEach(({company, phone}) => phone.signIn(company.lead));
 
 test('Team invites', async ({phone, page, captureState}) => {
   await openTeam(phone);
-  await clickButton(page, 'Invite a teammate');
+  await pressButton(page, 'Invite a teammate');
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureState('team-invite');
 
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
   await sendInvite(page, 'jo@northside.example');
   await expect(
     page.getByText('This email already has an account'),
   ).toBeVisible();
   await captureState('team-invite-refused');
 
-  await fillEmail(page, LONG_EMAIL);
-  await clickButton(page, 'Send invite');
+  await getField(page, 'Email').fill(LONG_EMAIL);
+  await pressButton(page, 'Send invite');
   await expect(page.getByText('Invited · 1')).toBeVisible();
   await captureState('team-members');
 
-  await clickButton(page, `${LONG_EMAIL}, Installer`);
+  await pressButton(page, `${LONG_EMAIL}, Installer`);
   await expect(page.getByText('Send invite again')).toBeVisible();
   await captureState('team-invited-member');
 });
 
 test('Team changes', async ({phone, page, captureState}) => {
   await openTeam(phone);
-  await clickButton(page, 'Jo Berg, Installer');
-  await clickButton(page, 'Make lead');
+  await pressButton(page, 'Jo Berg, Installer');
+  await pressButton(page, 'Make lead');
   await expect(page.getByText('Change role to Lead?')).toBeVisible();
   await captureState('team-change-role');
 
-  await clickButton(page, 'Cancel');
-  await clickButton(page, 'Remove from team');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Remove from team');
   await expect(page.getByText('Remove from team?')).toBeVisible();
   await captureState('team-remove');
 
-  await clickButton(page, 'Cancel');
-  await clickButton(page, 'Close');
-  await clickButton(page, 'Sam Okafor (you), Lead');
-  await clickButton(page, 'Make installer');
-  await clickButton(page, 'Change role');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Sam Okafor (you), Lead');
+  await pressButton(page, 'Make installer');
+  await pressButton(page, 'Change role');
   await expect(
     page.getByText('The team needs at least one lead'),
   ).toBeVisible();
@@ -63,7 +59,7 @@ test('Team loading', async ({phone, page, captureState}) => {
   await captureState('team-load-failed');
 
   await phone.setConditions({transportMode: 'hanging'});
-  await clickButton(page, 'Try again');
+  await pressButton(page, 'Try again');
   await expect(page.getByLabel('Loading the team')).toBeVisible();
   await captureState('team-skeleton');
 

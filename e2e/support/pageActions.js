@@ -1,19 +1,23 @@
-import {expect} from '@playwright/test';
+// `scope` is a page, a frame or a locator.
 
-/** `scope` is a page or a locator. */
 export function pressButton(scope, name) {
   return scope.getByRole('button', {name, exact: true}).click();
 }
 
-export function getField(page, name) {
-  return page.getByRole('textbox', {name, exact: true});
+export function getField(scope, name) {
+  return scope.getByRole('textbox', {name, exact: true});
+}
+
+export function getHeading(scope, name) {
+  return scope.getByRole('heading', {name, exact: true});
+}
+
+/** Matches an accessible name that starts with `name` and a comma. */
+export function getRow(scope, name) {
+  return scope.getByRole('button', {name: new RegExp(`^${name},`)});
 }
 
 /** Ignores the screens below the top one, which stay in the DOM. */
-export function getVisibleText(page, text) {
-  return page.getByText(text, {exact: true}).filter({visible: true});
-}
-
-export function expectHeading(page, name) {
-  return expect(page.getByRole('heading', {name})).toBeVisible();
+export function getVisibleText(scope, text) {
+  return scope.getByText(text, {exact: true}).filter({visible: true});
 }
