@@ -12,7 +12,6 @@ export async function openMailbox({inboxUrl}) {
   }
 
   return {
-    fetchEmails,
     /** Resolves with the latest email to `recipient`, and its first link. */
     async waitForEmail(recipient) {
       await expect.poll(() => fetchEmails(recipient)).not.toHaveLength(0);
