@@ -9,8 +9,8 @@ import (
 	"amptap/server/api"
 )
 
-// FuzzOutbox sends each input to a new company with one site. Placeholders stand
-// for that site's identifiers, so that mutated items get past the lookups.
+// FuzzOutbox sends each input against an unchanged site. Placeholders stand for
+// that site's identifiers, so that mutated items get past the lookups.
 func FuzzOutbox(f *testing.F) {
 	placeholders := siteFixture{id: "$site", customerID: "$customer", serial: "$serial", configurationID: "$configuration"}
 	for _, kind := range listOutboxKinds() {
@@ -39,8 +39,9 @@ func FuzzOutbox(f *testing.F) {
 		f.Add(body)
 	}
 
+	lead, site := createLeadWithSite(f)
 	f.Fuzz(func(t *testing.T, body string) {
-		lead, site := createLeadWithSite(t)
+		lead.t = t
 		body = strings.NewReplacer(
 			placeholders.id, site.id, placeholders.customerID, site.customerID,
 			placeholders.serial, site.serial, placeholders.configurationID, site.configurationID,
@@ -49,6 +50,9 @@ func FuzzOutbox(f *testing.F) {
 		result := lead.sendText("POST", "/outbox", body)
 
 		assert.Less(t, result.status, 500, result.body)
+		if result.status == 200 {
+			site = lead.createSite()
+		}
 	})
 }
 
