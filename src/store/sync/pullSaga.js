@@ -3,6 +3,7 @@ import {buffers} from 'redux-saga';
 import {
   actionChannel,
   call,
+  cancelled,
   delay,
   flush,
   getContext,
@@ -35,6 +36,10 @@ import {
   syncRequested,
 } from './syncSlice';
 import {commitServerRecords} from './syncThunks';
+
+// A commit rewrites the history of each site that it touches, so a download
+// commits many pages at once. This bounds the memory that they take.
+const RECORDS_PER_COMMIT = 60000;
 
 const isPullTrigger = isAnyOf(
   pullRequested,
@@ -81,18 +86,42 @@ function* pullIfOnline() {
 }
 
 function* fetchChanges() {
-  const {api} = yield getContext('services');
-  const token = yield select(selectToken);
-  let page;
+  let pages;
   do {
-    const since = yield select(selectCursor);
-    page = yield call(api.fetchChanges, {token, since});
-    yield putResolve(commitPage(page));
-    yield put(pagePulled(Object.values(page.changedRecords).flat().length));
-  } while (page.hasMore);
+    pages = [];
+    try {
+      yield call(fetchPagesInto, pages);
+    } finally {
+      // After a failed request, the next pull continues behind these pages.
+      if (pages.length > 0 && !(yield cancelled())) {
+        yield putResolve(commitPages(pages));
+      }
+    }
+  } while (pages.at(-1).hasMore);
 }
 
-function commitPage({changedRecords, cursor, hasMore}) {
+function* fetchPagesInto(pages) {
+  const {api} = yield getContext('services');
+  const token = yield select(selectToken);
+  let page = {cursor: yield select(selectCursor), hasMore: true};
+  let recordCount = 0;
+  while (page.hasMore && recordCount < RECORDS_PER_COMMIT) {
+    page = yield call(api.fetchChanges, {token, since: page.cursor});
+    pages.push(page);
+    const pageRecordCount = Object.values(page.changedRecords).flat().length;
+    recordCount += pageRecordCount;
+    yield put(pagePulled(pageRecordCount));
+  }
+}
+
+function commitPages(pages) {
+  const {cursor, hasMore} = pages.at(-1);
+  const changedRecords = Object.fromEntries(
+    Object.keys(pages[0].changedRecords).map(collection => [
+      collection,
+      pages.flatMap(page => page.changedRecords[collection]),
+    ]),
+  );
   return commitServerRecords(changedRecords, state => [
     putRow('changeFeed', FEED_POSITION_ROW_ID, {
       cursor,
