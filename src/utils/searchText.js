@@ -1,5 +1,6 @@
+import {memoizeByRecord} from './memoizeByRecord';
+
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'‘’]/g;
-const SORTED_NUMBER_WIDTH = 8;
 
 /** Removes case, accents and apostrophes: "Tomás O’Neil" → "tomas oneil". */
 export function normalizeText(text) {
@@ -18,9 +19,6 @@ export function compactSerial(text) {
   return text.toLowerCase().replace(/[^a-z0-9]/g, '');
 }
 
-/** A key whose code unit order puts "adam" before "Zoe" and "2" before "10". */
-export function createSortKey(name) {
-  return normalizeText(name).replace(/\d+/g, digits =>
-    digits.padStart(SORTED_NUMBER_WIDTH, '0'),
-  );
-}
+export const getNormalizedName = memoizeByRecord(record =>
+  normalizeText(record.name),
+);

@@ -1,11 +1,14 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
+import {memoizeByRecord} from './memoizeByRecord';
+import {getNormalizedName} from './searchText';
 
-import {createSortKey} from './searchText';
+const NUMBER_WIDTH = 8;
 
-const SEPARATOR = '\0';
+const padNumber = digits => digits.padStart(NUMBER_WIDTH, '0');
 
-const getSortEntry = weakMapMemoize(
-  record => createSortKey(record.name) + SEPARATOR + record.id,
+/** A unique key that puts "adam" before "Zoe" and "2" before "10". */
+const getSortKey = memoizeByRecord(
+  record =>
+    `${getNormalizedName(record).replace(/\d+/g, padNumber)}\0${record.id}`,
 );
 
 /**
@@ -13,8 +16,11 @@ const getSortEntry = weakMapMemoize(
  * Hermes would interpret a comparator function for every comparison.
  */
 export function sortByName(recordsById) {
-  return Object.values(recordsById)
-    .map(record => getSortEntry(record))
+  const recordsBySortKey = new Map();
+  Object.values(recordsById).forEach(record =>
+    recordsBySortKey.set(getSortKey(record), record),
+  );
+  return [...recordsBySortKey.keys()]
     .sort()
-    .map(entry => recordsById[entry.slice(entry.lastIndexOf(SEPARATOR) + 1)]);
+    .map(sortKey => recordsBySortKey.get(sortKey));
 }

@@ -1,5 +1,6 @@
-import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {createSelector} from '@reduxjs/toolkit';
 
+import {memoizeByRecord} from '../../utils/memoizeByRecord';
 import {normalizeText, splitSearchTerms} from '../../utils/searchText';
 import {sortByName} from '../../utils/sortByName';
 import {selectCustomersById} from '../records/recordSelectors';
@@ -14,7 +15,7 @@ export const selectCustomers = createSelector(
     sortByName(customersById).filter(customer => !customer.deletedAt),
 );
 
-const getSearchText = weakMapMemoize(({name, address, email, phone}) =>
+const getSearchText = memoizeByRecord(({name, address, email, phone}) =>
   normalizeText(
     [name, address, email, phone, phone?.replace(/\D/g, '')].join(' '),
   ),

@@ -1,6 +1,11 @@
 import {createBatchedStorage} from './batchedStorage';
 import StorageError from './StorageError';
-import {getRowKey, getTablePrefix, SESSION_KEY} from './storageKeys';
+import {
+  getRowKey,
+  getTablePrefix,
+  groupKeysByTable,
+  SESSION_KEY,
+} from './storageKeys';
 
 /** Stores the session and each user's tables, one key a row. */
 export function createDatabase(storageService) {
@@ -23,8 +28,7 @@ export function createDatabase(storageService) {
     }
   }
 
-  async function readTable(prefix, allKeys) {
-    const keys = allKeys.filter(key => key.startsWith(prefix));
+  async function readTable(prefix, keys) {
     const values = await readJsonValues(keys);
     const rows = {};
     const tombstoneKeys = [];
@@ -40,10 +44,13 @@ export function createDatabase(storageService) {
   }
 
   async function readTables(userId, tableNames) {
-    const allKeys = await storage.listKeys();
+    const keysByTable = groupKeysByTable(userId, await storage.listKeys());
     const tables = {};
     for (const table of tableNames) {
-      tables[table] = await readTable(getTablePrefix(userId, table), allKeys);
+      tables[table] = await readTable(
+        getTablePrefix(userId, table),
+        keysByTable[table] ?? [],
+      );
     }
     return tables;
   }
@@ -64,10 +71,9 @@ export function createDatabase(storageService) {
   }
 
   async function removeTables(userId, tableNames) {
-    const allKeys = await storage.listKeys();
+    const keysByTable = groupKeysByTable(userId, await storage.listKeys());
     for (const table of tableNames) {
-      const prefix = getTablePrefix(userId, table);
-      await storage.removeKeys(allKeys.filter(key => key.startsWith(prefix)));
+      await storage.removeKeys(keysByTable[table] ?? []);
     }
   }
 

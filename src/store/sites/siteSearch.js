@@ -1,8 +1,8 @@
-import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {createSelector} from '@reduxjs/toolkit';
 
 import {
   compactSerial,
-  normalizeText,
+  getNormalizedName,
   splitSearchTerms,
 } from '../../utils/searchText';
 import {selectCustomersById} from '../records/recordSelectors';
@@ -12,9 +12,6 @@ import {selectActiveSites} from './siteSelectors';
 const MIN_SERIAL_TERM_LENGTH = 3;
 const MIN_SIMILAR_SERIAL_LENGTH = 4;
 const MAX_SIMILAR_SITE_COUNT = 3;
-
-const getSearchName = weakMapMemoize(record => normalizeText(record.name));
-const getSearchSerial = weakMapMemoize(site => compactSerial(site.pmuSerial));
 
 /** Those of `sites` whose name, customer or serial matches `query`. */
 export const selectMatchingSites = createSelector(
@@ -28,10 +25,10 @@ export const selectMatchingSites = createSelector(
     if (terms.length === 0) {
       return sites;
     }
-    const serialQuery = terms.join('').replaceAll('-', '');
+    const serialPattern = createSerialPattern(query);
     return sites.filter(
       site =>
-        (serialQuery && getSearchSerial(site).includes(serialQuery)) ||
+        serialPattern?.test(site.pmuSerial) ||
         terms.every(term =>
           matchesTerm(site, customersById[site.customerId], term),
         ),
@@ -43,20 +40,31 @@ export const selectMatchingSites = createSelector(
 
 function matchesTerm(site, customer, term) {
   return (
-    getSearchName(site).includes(term) ||
-    (customer && getSearchName(customer).includes(term)) ||
+    getNormalizedName(site).includes(term) ||
+    (customer && getNormalizedName(customer).includes(term)) ||
     (term.length >= MIN_SERIAL_TERM_LENGTH &&
       site.pmuSerial.toLowerCase().includes(term))
   );
 }
 
+/** Matches `query` across a serial's separators; null if it cannot be a serial. */
+function createSerialPattern(query) {
+  const characters = query.replace(/[\s-]/g, '');
+  return /^[a-z0-9]+$/i.test(characters)
+    ? new RegExp([...characters].join('[^a-z0-9]*'), 'i')
+    : null;
+}
+
 /** Active sites whose serial contains `text`, ignoring case and separators. */
 export const selectSitesWithSimilarSerial = createSelector(
   [state => selectActiveSites(state), (state, text) => compactSerial(text)],
-  (sites, serial) =>
-    serial.length < MIN_SIMILAR_SERIAL_LENGTH
-      ? []
-      : sites
-          .filter(site => getSearchSerial(site).includes(serial))
-          .slice(0, MAX_SIMILAR_SITE_COUNT),
+  (sites, serial) => {
+    if (serial.length < MIN_SIMILAR_SERIAL_LENGTH) {
+      return [];
+    }
+    const serialPattern = createSerialPattern(serial);
+    return sites
+      .filter(site => serialPattern.test(site.pmuSerial))
+      .slice(0, MAX_SIMILAR_SITE_COUNT);
+  },
 );
