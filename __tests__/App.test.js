@@ -1,26 +1,28 @@
-import {render, screen} from '@testing-library/react-native';
+import {renderAsync, screen} from '@testing-library/react-native';
 
 import App from '../App';
 import {buildCustomerItem} from './support/recordBuilders';
-import {createTestPhone, findTabBar} from './support/renderApp';
+import {
+  createTestEnvironment,
+  findTabBar,
+  renderAppDuringDownload,
+} from './support/renderApp';
 import {pressButton} from './support/userActions';
 
 async function renderReleaseBuild(apiUrl) {
   const appConfig = {apiUrl, appVersion: '1.0.0', isReleaseBuild: true};
-  const {server, services} = await createTestPhone({services: {appConfig}});
-  render(<App services={services} />);
+  const {server, services} = await createTestEnvironment({
+    services: {appConfig},
+  });
+  await renderAsync(<App services={services} />);
   return server;
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 test('shows the splash while storage is being read', async () => {
-  const {services} = await createTestPhone();
-  jest
-    .spyOn(services.storage, 'getMany')
-    .mockReturnValue(new Promise(() => {}));
+  const {services} = await createTestEnvironment();
+  services.storage.pauseReads();
 
-  render(<App services={services} />);
+  await renderAsync(<App services={services} />);
 
   expect(screen.getByRole('img', {name: 'Amptap'})).toBeOnTheScreen();
   expect(screen.queryByRole('button')).not.toBeOnTheScreen();
@@ -48,7 +50,7 @@ describe('a release build', () => {
 
 describe('the first download', () => {
   test('counts the records received so far', async () => {
-    const {server, services} = await createTestPhone({
+    const {server, services} = await createTestEnvironment({
       items: [buildCustomerItem()],
     });
     const firstPage = await server.api.fetchChanges({});
@@ -58,26 +60,22 @@ describe('the first download', () => {
       hasMore: true,
     });
 
-    render(<App services={services} />);
+    await renderAsync(<App services={services} />);
 
     expect(await screen.findByText('4 records so far')).toBeOnTheScreen();
   });
 
   test('continues behind the tabs on request', async () => {
-    const {server, services} = await createTestPhone();
-    server.holdRequests('fetchChanges');
-    render(<App services={services} />);
-
-    await pressButton('Continue while it downloads');
+    await renderAppDuringDownload();
 
     expect(await findTabBar()).toBeOnTheScreen();
     expect(screen.getByText('Downloading your sites')).toBeOnTheScreen();
   });
 
   test('can be retried after a failure', async () => {
-    const {server, services} = await createTestPhone();
+    const {server, services} = await createTestEnvironment();
     const restoreRequests = server.failRequests('fetchChanges');
-    render(<App services={services} />);
+    await renderAsync(<App services={services} />);
     await screen.findByText("Couldn't download your sites");
 
     restoreRequests();
@@ -87,10 +85,10 @@ describe('the first download', () => {
   });
 
   test('is reported as failed while offline', async () => {
-    const {services} = await createTestPhone();
+    const {services} = await createTestEnvironment();
     services.network.setConnected(false);
 
-    render(<App services={services} />);
+    await renderAsync(<App services={services} />);
 
     expect(
       await screen.findByText("Couldn't download your sites"),
@@ -99,9 +97,9 @@ describe('the first download', () => {
 });
 
 test('retries after a storage read error', async () => {
-  const {services} = await createTestPhone();
+  const {services} = await createTestEnvironment();
   services.storage.setReadsFailing(true);
-  render(<App services={services} />);
+  await renderAsync(<App services={services} />);
   await screen.findByText("Couldn't open your saved data");
 
   services.storage.setReadsFailing(false);
@@ -111,11 +109,13 @@ test('retries after a storage read error', async () => {
 });
 
 test('restarts after an unexpected error', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  const {server, services} = await createTestPhone();
+  // The error boundary and redux-saga log the error.
+  console.error.mockImplementation(() => {});
+  const {server, services} = await createTestEnvironment();
   server.api.fetchChanges.mockRejectedValueOnce(new TypeError('unexpected'));
-  render(<App services={services} />);
+  await renderAsync(<App services={services} />);
   await screen.findByText('Something went wrong');
+  console.error.mockClear();
 
   await pressButton('Restart');
 

@@ -1,4 +1,4 @@
-import {act, render, screen, waitFor} from '@testing-library/react-native';
+import {act, renderAsync, screen, waitFor} from '@testing-library/react-native';
 import {AppRegistry, NativeModules} from 'react-native';
 import Config from 'react-native-config';
 
@@ -9,13 +9,9 @@ import {installNativeNetworking} from './support/native/nativeNetworking';
 import {installNativeNfc} from './support/native/nativeNfc';
 import {installNativeStorage} from './support/native/nativeStorage';
 import {INSTALLER} from './support/recordBuilders';
-import {
-  fillLimits,
-  fillSiteStep,
-  findHeading,
-  getSentPayloads,
-} from './support/setupActions';
-import {fillField, pressButton} from './support/userActions';
+import {getSentPayloads} from './support/serverActions';
+import {fillLimits, fillSiteStep} from './support/setupActions';
+import {fillField, findHeading, pressButton} from './support/userActions';
 
 const API_URL = 'https://api.firm.example';
 
@@ -44,7 +40,7 @@ async function launchAndSignIn() {
   installNativeNetworking(request => routeRequest(server.api, request));
   installNativeStorage();
 
-  render(<PhoneApp />);
+  await renderAsync(<PhoneApp />);
   await fillField('Email', INSTALLER.email);
   await fillField('Password', 'a long password');
   await pressButton('Sign in');
@@ -113,8 +109,8 @@ test('sets up a PMU, from signing in to a synced site', async () => {
 test('stays signed in after a restart', async () => {
   await launchAndSignIn();
 
-  screen.unmount();
-  render(<PhoneApp />);
+  await screen.unmountAsync();
+  await renderAsync(<PhoneApp />);
 
   expect(await findHeading('Installations')).toBeOnTheScreen();
 });

@@ -1,15 +1,16 @@
 import {NavigationContainer} from '@react-navigation/native';
-import {act, render, screen} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
+import {renderAsync, screen} from '@testing-library/react-native';
 
 import AppText from '../../src/components/AppText';
 import AppThemeProvider from '../../src/components/AppThemeProvider';
 import BottomSheet from '../../src/components/BottomSheet';
 import OverlayHost from '../../src/components/OverlayHost';
+import {mockBackButton, queryButton} from '../support/userActions';
 
 async function renderSheet({dismissable}) {
   const onDismiss = jest.fn();
-  render(
+  const pressBackButton = mockBackButton();
+  await renderAsync(
     <AppThemeProvider>
       <NavigationContainer>
         <OverlayHost>
@@ -25,33 +26,21 @@ async function renderSheet({dismissable}) {
     </AppThemeProvider>,
   );
   await screen.findByText('Sheet title');
-  return onDismiss;
+  return {onDismiss, pressBackButton};
 }
-
-/** Android calls the most recently added listener first. */
-function pressHardwareBack() {
-  const [, listener] = BackHandler.addEventListener.mock.lastCall;
-  return act(async () => listener());
-}
-
-beforeEach(() => {
-  jest.spyOn(BackHandler, 'addEventListener');
-});
-
-afterEach(() => jest.restoreAllMocks());
 
 test('closes on the hardware back button', async () => {
-  const onDismiss = await renderSheet({dismissable: true});
+  const {onDismiss, pressBackButton} = await renderSheet({dismissable: true});
 
-  await pressHardwareBack();
+  await pressBackButton();
 
   expect(onDismiss).toHaveBeenCalledTimes(1);
 });
 
 test('consumes the hardware back button while not dismissable', async () => {
-  const onDismiss = await renderSheet({dismissable: false});
+  const {onDismiss, pressBackButton} = await renderSheet({dismissable: false});
 
-  const isConsumed = await pressHardwareBack();
+  const isConsumed = await pressBackButton();
 
   expect(isConsumed).toBe(true);
   expect(onDismiss).not.toHaveBeenCalled();
@@ -60,7 +49,7 @@ test('consumes the hardware back button while not dismissable', async () => {
 test('has no Close button while not dismissable', async () => {
   await renderSheet({dismissable: false});
 
-  expect(screen.queryByRole('button', {name: 'Close'})).not.toBeOnTheScreen();
+  expect(queryButton('Close')).not.toBeOnTheScreen();
 });
 
 test('hides the screen behind it from screen readers', async () => {

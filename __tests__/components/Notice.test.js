@@ -4,8 +4,6 @@ import {AccessibilityInfo} from 'react-native';
 import AppThemeProvider from '../../src/components/AppThemeProvider';
 import Notice from '../../src/components/Notice';
 
-beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
-
 test('announces its title and body', async () => {
   await renderAsync(<Notice title="Wrong PMU" body="Check the serial." />, {
     wrapper: AppThemeProvider,

@@ -1,39 +1,37 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {createCustomer} from '../../src/store/customers/customerThunks';
 import {storeSetupDraft} from '../../src/store/drafts/draftThunks';
 import {INSTALLER} from '../support/recordBuilders';
 import {dispatchAction, openTab, renderApp} from '../support/renderApp';
-import {pressButton} from '../support/userActions';
+import {findHeading, pressButton, setConnected} from '../support/userActions';
 
-async function openAccount(options) {
-  const phone = await renderApp(options);
+async function renderAccount(options) {
+  const app = await renderApp(options);
   await openTab('Account');
-  return phone;
+  return app;
 }
 
-async function openAccountWithPendingChange() {
-  const phone = await openAccount();
-  const restoreRequests = phone.server.failRequests('sendOutboxItem');
+async function renderAccountWithPendingChange() {
+  const app = await renderAccount();
+  const restoreRequests = app.server.failRequests('sendOutboxItem');
   await dispatchAction(
     createCustomer({name: 'Mei Lin', address: '3 Orchard Row'}),
   );
-  return {...phone, restoreRequests};
+  return {...app, restoreRequests};
 }
 
-test.each([
-  'Sam Okafor',
-  'sam@northside.example',
-  'Northside Electrical',
-  'Lead',
-])('shows "%s" in the profile', async text => {
-  await openAccount();
+test("shows the user's profile", async () => {
+  await renderAccount();
 
-  expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(screen.getByText('Sam Okafor')).toBeOnTheScreen();
+  expect(screen.getByText('sam@northside.example')).toBeOnTheScreen();
+  expect(screen.getByText('Northside Electrical')).toBeOnTheScreen();
+  expect(screen.getByText('Lead')).toBeOnTheScreen();
 });
 
 test('offers Team to a lead', async () => {
-  await openAccount();
+  await renderAccount();
 
   expect(
     screen.getByRole('button', {name: 'Team, 2 members'}),
@@ -41,29 +39,35 @@ test('offers Team to a lead', async () => {
 });
 
 test('has no Team entry for an installer', async () => {
-  await openAccount({user: INSTALLER});
+  await renderAccount({user: INSTALLER});
 
   expect(screen.getByText('Jo Berg')).toBeOnTheScreen();
   expect(screen.queryByText('Team')).not.toBeOnTheScreen();
 });
 
 test('shows the offline banner', async () => {
-  const {services} = await openAccount();
+  const {services} = await renderAccount();
 
-  await act(async () => services.network.setConnected(false));
+  await setConnected(services, false);
 
   expect(screen.getByText('Offline — changes will sync')).toBeOnTheScreen();
 });
 
 describe('sync', () => {
   test('counts the pending changes', async () => {
-    await openAccountWithPendingChange();
+    await renderAccountWithPendingChange();
 
     expect(screen.getByText('1 change waiting to sync')).toBeOnTheScreen();
   });
 
+  test('shows the time of the last sync', async () => {
+    await renderAccount();
+
+    expect(screen.getByText('Last synced today at 09:41')).toBeOnTheScreen();
+  });
+
   test('sends the pending changes on Sync now', async () => {
-    const {restoreRequests} = await openAccountWithPendingChange();
+    const {restoreRequests} = await renderAccountWithPendingChange();
 
     restoreRequests();
     await pressButton('Sync now');
@@ -72,7 +76,7 @@ describe('sync', () => {
   });
 
   test('shows a sync in progress', async () => {
-    const {server} = await openAccount();
+    const {server} = await renderAccount();
     server.holdRequests('fetchChanges');
 
     await pressButton('Sync now');
@@ -81,7 +85,7 @@ describe('sync', () => {
   });
 
   test('explains a failed sync', async () => {
-    const {server} = await openAccount();
+    const {server} = await renderAccount();
     server.failRequests('fetchChanges');
 
     await pressButton('Sync now');
@@ -92,16 +96,16 @@ describe('sync', () => {
 
 describe('sign-out', () => {
   test('clears storage without asking when nothing is pending', async () => {
-    const {services} = await openAccount();
+    const {services} = await renderAccount();
 
     await pressButton('Sign out');
 
-    await screen.findByRole('heading', {name: 'Sign in'});
+    await findHeading('Sign in');
     expect(services.storage.getEntries()).toEqual({});
   });
 
   test('warns about a pending change', async () => {
-    await openAccountWithPendingChange();
+    await renderAccountWithPendingChange();
 
     await pressButton('Sign out');
 
@@ -109,7 +113,7 @@ describe('sign-out', () => {
   });
 
   test('warns about an unfinished setup', async () => {
-    await openAccount();
+    await renderAccount();
     await dispatchAction(
       storeSetupDraft({device: {serial: 'PMU-7F21A9', reading: null}}),
     );
@@ -122,8 +126,8 @@ describe('sign-out', () => {
   });
 
   test('warns offline that signing in needs a connection', async () => {
-    const {services} = await openAccount();
-    await act(async () => services.network.setConnected(false));
+    const {services} = await renderAccount();
+    await setConnected(services, false);
 
     await pressButton('Sign out');
 
@@ -133,7 +137,7 @@ describe('sign-out', () => {
   });
 
   test('keeps the pending change when the warning is declined', async () => {
-    await openAccountWithPendingChange();
+    await renderAccountWithPendingChange();
     await pressButton('Sign out');
 
     await pressButton('Stay signed in');
@@ -142,13 +146,11 @@ describe('sign-out', () => {
   });
 
   test('proceeds when the warning is accepted', async () => {
-    await openAccountWithPendingChange();
+    await renderAccountWithPendingChange();
     await pressButton('Sign out');
 
     await pressButton('Sign out anyway');
 
-    expect(
-      await screen.findByRole('heading', {name: 'Sign in'}),
-    ).toBeOnTheScreen();
+    expect(await findHeading('Sign in')).toBeOnTheScreen();
   });
 });

@@ -1,15 +1,13 @@
-import {
-  act,
-  fireEventAsync,
-  screen,
-  within,
-} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 
 import {buildApiError} from '../support/createFakeApi';
 import {buildCustomerItem, buildSiteItem} from '../support/recordBuilders';
 import {navigateTo, renderApp} from '../support/renderApp';
-import {pressButton} from '../support/userActions';
-import {waitForAcceptedItems} from '../support/waitForAcceptedItems';
+import {
+  acceptTeammateItem,
+  waitForAcceptedItems,
+} from '../support/serverActions';
+import {findHeading, pressButton} from '../support/userActions';
 
 const CUSTOMER_ITEM = buildCustomerItem({
   phone: '07700 900123',
@@ -20,23 +18,23 @@ const DECOMMISSION_ITEM = {
   payload: {siteId: 'site-1'},
 };
 
-async function openCustomer(siteItems = []) {
-  const phone = await renderApp({items: [CUSTOMER_ITEM, ...siteItems]});
+async function renderCustomer(siteItems = []) {
+  const app = await renderApp({items: [CUSTOMER_ITEM, ...siteItems]});
   await navigateTo('CustomerDetail', {customerId: 'customer-1'});
-  return phone;
+  return app;
 }
 
 async function confirmDeletion() {
   await pressButton('Delete customer');
   const dialog = within(screen.getByLabelText('Delete this customer?'));
-  await fireEventAsync.press(dialog.getByRole('button', {name: 'Delete'}));
+  await pressButton('Delete', dialog);
 }
 
 test.each([
   ['Call 07700 900123', 'tel:07700900123'],
   ['Email priya@raman.example', 'mailto:priya@raman.example'],
 ])('"%s" opens %s', async (buttonName, expectedUrl) => {
-  const {services} = await openCustomer();
+  const {services} = await renderCustomer();
 
   await pressButton(buttonName);
 
@@ -44,7 +42,7 @@ test.each([
 });
 
 test('copies the email when the phone has no mail app', async () => {
-  const {services} = await openCustomer();
+  const {services} = await renderCustomer();
   services.links.setFailing(true);
 
   await pressButton('Email priya@raman.example');
@@ -56,7 +54,7 @@ test('copies the email when the phone has no mail app', async () => {
 });
 
 test('lists active sites before past ones', async () => {
-  await openCustomer([
+  await renderCustomer([
     buildSiteItem(),
     DECOMMISSION_ITEM,
     buildSiteItem({siteId: 'site-2', name: 'Studio', pmuSerial: 'PMU-2'}),
@@ -69,8 +67,8 @@ test('lists active sites before past ones', async () => {
   );
 });
 
-test("shows the rest of a landlord's sites on request", async () => {
-  await openCustomer(
+test('expands a truncated site list on request', async () => {
+  await renderCustomer(
     Array.from({length: 9}, (_, index) =>
       buildSiteItem({
         siteId: `site-${index}`,
@@ -87,7 +85,7 @@ test("shows the rest of a landlord's sites on request", async () => {
 });
 
 test('deletes a customer whose only site is past', async () => {
-  const {server} = await openCustomer([buildSiteItem(), DECOMMISSION_ITEM]);
+  const {server} = await renderCustomer([buildSiteItem(), DECOMMISSION_ITEM]);
 
   await confirmDeletion();
 
@@ -97,7 +95,7 @@ test('deletes a customer whose only site is past', async () => {
 });
 
 test('keeps the customer when the deletion is cancelled', async () => {
-  const {server} = await openCustomer();
+  const {server} = await renderCustomer();
 
   await pressButton('Delete customer');
   await pressButton('Cancel');
@@ -107,23 +105,19 @@ test('keeps the customer when the deletion is cancelled', async () => {
 });
 
 test('leads from a refused deletion to the active site', async () => {
-  await openCustomer([buildSiteItem()]);
+  await renderCustomer([buildSiteItem()]);
 
   await pressButton('Delete customer');
   const sheet = within(
     screen.getByLabelText('Reassign or decommission sites first'),
   );
-  await fireEventAsync.press(
-    sheet.getByRole('button', {name: /^Alder Lane garage/}),
-  );
+  await pressButton(/^Alder Lane garage/, sheet);
 
-  expect(
-    await screen.findByRole('heading', {name: 'Alder Lane garage'}),
-  ).toBeOnTheScreen();
+  expect(await findHeading('Alder Lane garage')).toBeOnTheScreen();
 });
 
 test('restores the customer with the reason when the server refuses the deletion', async () => {
-  const {server} = await openCustomer();
+  const {server} = await renderCustomer();
   server.failRequests(
     'sendOutboxItem',
     buildApiError('customer_has_active_sites', 409),
@@ -139,7 +133,7 @@ test('restores the customer with the reason when the server refuses the deletion
 });
 
 test('shows a storage failure in the delete dialog', async () => {
-  const {services} = await openCustomer();
+  const {services} = await renderCustomer();
   services.storage.setWritesFailing(true);
 
   await confirmDeletion();
@@ -150,14 +144,12 @@ test('shows a storage failure in the delete dialog', async () => {
 });
 
 test('says that a teammate deleted the open customer', async () => {
-  const {server} = await openCustomer();
+  const {server} = await renderCustomer();
 
-  await act(async () =>
-    server.acceptItem({
-      kind: 'deleteCustomer',
-      payload: {customerId: 'customer-1'},
-    }),
-  );
+  await acceptTeammateItem(server, {
+    kind: 'deleteCustomer',
+    payload: {customerId: 'customer-1'},
+  });
 
   expect(await screen.findByText('Priya Raman was deleted')).toBeOnTheScreen();
 });

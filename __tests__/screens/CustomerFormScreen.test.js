@@ -1,21 +1,24 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {createCustomer} from '../../src/store/customers/customerThunks';
 import {buildApiError} from '../support/createFakeApi';
 import {buildCustomerItem} from '../support/recordBuilders';
-import {rejectChange} from '../support/rejectChange';
 import {navigateTo, renderApp} from '../support/renderApp';
-import {fillField, pressButton} from '../support/userActions';
-import {waitForAcceptedItems} from '../support/waitForAcceptedItems';
+import {
+  acceptTeammateItem,
+  createRejectedChange,
+  waitForAcceptedItems,
+} from '../support/serverActions';
+import {fillField, findHeading, pressButton} from '../support/userActions';
 
 const ITEMS = [
   buildCustomerItem({phone: '07700 900123', email: 'priya@raman.example'}),
 ];
 
-async function openForm(params) {
-  const phone = await renderApp({items: ITEMS});
+async function renderForm(params) {
+  const app = await renderApp({items: ITEMS});
   await navigateTo('CustomerForm', params);
-  return phone;
+  return app;
 }
 
 describe('a new customer', () => {
@@ -26,7 +29,7 @@ describe('a new customer', () => {
   }
 
   test('is sent without its empty fields', async () => {
-    const {server} = await openForm();
+    const {server} = await renderForm();
 
     await saveMeiLin();
 
@@ -42,18 +45,26 @@ describe('a new customer', () => {
     ]);
   });
 
+  test('is sent with the coordinates from Use my location', async () => {
+    const {server} = await renderForm();
+
+    await pressButton(/^Use my location/);
+    await saveMeiLin();
+
+    const [item] = await waitForAcceptedItems(server);
+    expect(item.payload).toMatchObject({lat: 51.4545, lng: -2.5879});
+  });
+
   test('opens after saving', async () => {
-    await openForm();
+    await renderForm();
 
     await saveMeiLin();
 
-    expect(
-      await screen.findByRole('heading', {name: 'Mei Lin'}),
-    ).toBeOnTheScreen();
+    expect(await findHeading('Mei Lin')).toBeOnTheScreen();
   });
 
   test('needs a name and a billing address', async () => {
-    await openForm();
+    await renderForm();
 
     await pressButton('Save');
 
@@ -64,7 +75,7 @@ describe('a new customer', () => {
   });
 
   test('stays in the form when storage fails', async () => {
-    const {services} = await openForm();
+    const {services} = await renderForm();
     services.storage.setWritesFailing(true);
 
     await saveMeiLin();
@@ -84,7 +95,7 @@ describe('a new customer', () => {
   ])(
     'is pointed out as a duplicate by its %s',
     async (label, text, expectedText) => {
-      await openForm();
+      await renderForm();
 
       await fillField(label, text);
 
@@ -92,23 +103,21 @@ describe('a new customer', () => {
     },
   );
 
-  test('is no duplicate of a customer with the same surname', async () => {
-    await openForm();
+  test('is not a duplicate of a customer with the same surname', async () => {
+    await renderForm();
 
     await fillField('Customer name', 'Anil Raman');
 
     expect(screen.queryByText('Already a customer?')).not.toBeOnTheScreen();
   });
 
-  test('gives way to the existing customer on request', async () => {
-    await openForm();
+  test('is replaced by its duplicate on Use this customer', async () => {
+    await renderForm();
     await fillField('Customer name', 'priya raman');
 
     await pressButton('Use this customer');
 
-    expect(
-      await screen.findByRole('heading', {name: 'Priya Raman'}),
-    ).toBeOnTheScreen();
+    expect(await findHeading('Priya Raman')).toBeOnTheScreen();
   });
 });
 
@@ -116,13 +125,11 @@ describe('an edited customer', () => {
   const customerId = 'customer-1';
 
   test("does not overwrite a teammate's change to another field", async () => {
-    const {server} = await openForm({customerId});
-    await act(async () =>
-      server.acceptItem({
-        kind: 'updateCustomer',
-        payload: {customerId, notes: 'Side gate'},
-      }),
-    );
+    const {server} = await renderForm({customerId});
+    await acceptTeammateItem(server, {
+      kind: 'updateCustomer',
+      payload: {customerId, notes: 'Side gate'},
+    });
 
     await fillField('Phone', '');
     await pressButton('Save');
@@ -132,8 +139,8 @@ describe('an edited customer', () => {
     ]);
   });
 
-  test('is not left without a question', async () => {
-    await openForm({customerId});
+  test('asks before its changes are discarded', async () => {
+    await renderForm({customerId});
     await fillField('Notes', 'Side gate');
 
     await pressButton('Back');
@@ -142,10 +149,11 @@ describe('an edited customer', () => {
   });
 
   test('can be saved as new after a teammate deleted it', async () => {
-    const {server} = await openForm({customerId});
-    await act(async () =>
-      server.acceptItem({kind: 'deleteCustomer', payload: {customerId}}),
-    );
+    const {server} = await renderForm({customerId});
+    await acceptTeammateItem(server, {
+      kind: 'deleteCustomer',
+      payload: {customerId},
+    });
 
     await pressButton('Save as new customer');
 
@@ -159,9 +167,9 @@ describe('an edited customer', () => {
 });
 
 describe('a rejected customer', () => {
-  async function openRejectedCustomer() {
+  async function renderRejectedCustomer() {
     const {server} = await renderApp();
-    const item = await rejectChange(
+    const item = await createRejectedChange(
       server,
       createCustomer({name: 'Mei Lin', address: 'Orchard House', phone: '101'}),
       buildApiError('validation_failed', 422, {phone: 'is not a phone number'}),
@@ -171,7 +179,7 @@ describe('a rejected customer', () => {
   }
 
   test("shows the server's reason and field error", async () => {
-    await openRejectedCustomer();
+    await renderRejectedCustomer();
 
     expect(
       screen.getByText('Some details were not accepted'),
@@ -182,7 +190,7 @@ describe('a rejected customer', () => {
   });
 
   test('is corrected without retyping', async () => {
-    const {server, item} = await openRejectedCustomer();
+    const {server, item} = await renderRejectedCustomer();
 
     await fillField('Phone', '07700 900781');
     await pressButton('Save');

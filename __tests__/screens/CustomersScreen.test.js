@@ -1,15 +1,19 @@
-import {act, render, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import App from '../../App';
 import {updateCustomer} from '../../src/store/customers/customerThunks';
 import {buildCustomerItem, buildSiteItem} from '../support/recordBuilders';
 import {
-  createTestPhone,
   dispatchAction,
   openTab,
   renderApp,
+  renderAppDuringDownload,
 } from '../support/renderApp';
-import {fillField, pressButton} from '../support/userActions';
+import {
+  fillField,
+  findHeading,
+  pressButton,
+  setConnected,
+} from '../support/userActions';
 
 const ITEMS = [
   buildCustomerItem({
@@ -22,16 +26,16 @@ const ITEMS = [
   buildSiteItem(),
 ];
 
-async function openCustomers(items = ITEMS) {
-  const phone = await renderApp({items});
+async function renderCustomers(items = ITEMS) {
+  const app = await renderApp({items});
   await openTab('Customers');
-  return phone;
+  return app;
 }
 
 const getRows = () => screen.queryAllByRole('button', {name: /active site/});
 
 test('lists customers in name order with their active site counts', async () => {
-  await openCustomers();
+  await renderCustomers();
 
   const [firstRow, secondRow] = getRows();
   expect(firstRow).toHaveAccessibleName(
@@ -43,11 +47,7 @@ test('lists customers in name order with their active site counts', async () => 
 });
 
 test('shows a skeleton during the first download', async () => {
-  const {server, services} = await createTestPhone();
-  server.holdRequests('fetchChanges');
-  render(<App services={services} />);
-
-  await pressButton('Continue while it downloads');
+  await renderAppDuringDownload();
   await openTab('Customers');
 
   expect(
@@ -55,21 +55,24 @@ test('shows a skeleton during the first download', async () => {
   ).toBeOnTheScreen();
 });
 
-test('opens the form from the empty state', async () => {
-  await openCustomers([]);
+test('shows the empty state without customers', async () => {
+  await renderCustomers([]);
+
   expect(screen.getByText('No customers — add one')).toBeOnTheScreen();
+});
+
+test('opens the form from the empty state', async () => {
+  await renderCustomers([]);
 
   await pressButton('Add customer');
 
-  expect(
-    await screen.findByRole('heading', {name: 'New customer'}),
-  ).toBeOnTheScreen();
+  expect(await findHeading('New customer')).toBeOnTheScreen();
 });
 
 test.each(['tomas', 'mill road', '07700900456'])(
   'finds a customer by "%s"',
   async query => {
-    await openCustomers();
+    await renderCustomers();
 
     await fillField('Search customers', query);
 
@@ -79,7 +82,7 @@ test.each(['tomas', 'mill road', '07700900456'])(
 );
 
 test('says when no customer matches', async () => {
-  await openCustomers();
+  await renderCustomers();
 
   await fillField('Search customers', '(');
 
@@ -87,8 +90,8 @@ test('says when no customer matches', async () => {
 });
 
 test('marks a customer changed offline as Pending', async () => {
-  const {services} = await openCustomers();
-  await act(async () => services.network.setConnected(false));
+  const {services} = await renderCustomers();
+  await setConnected(services, false);
 
   await dispatchAction(updateCustomer('customer-1', {notes: 'Side gate'}));
 
@@ -103,7 +106,7 @@ test('mounts only the first rows of a long list', async () => {
     }),
   );
 
-  await openCustomers(items);
+  await renderCustomers(items);
 
   expect(screen.getByText('300 customers')).toBeOnTheScreen();
   expect(getRows()).toHaveLength(10);

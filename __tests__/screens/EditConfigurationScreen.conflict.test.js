@@ -1,17 +1,16 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
-import {createFakePmu} from '../../dev/fakes/fakePmu';
 import {
   applyLive,
   openEditor,
   renderChangedEditor,
 } from '../support/configurationActions';
-import {findHeading} from '../support/setupActions';
-import {setConnected} from '../support/siteScenarios';
-import {pressButton} from '../support/userActions';
+import {acceptTeammateItem} from '../support/serverActions';
+import {createSitePmu, saveTeammateSettings} from '../support/siteScenarios';
+import {findHeading, pressButton, setConnected} from '../support/userActions';
 
 async function changeGridLimit(server) {
-  await act(async () => server.changeConfiguration('site-1', {gridLimitKw: 9}));
+  await saveTeammateSettings(server, {gridLimitKw: 9});
 }
 
 describe("a teammate's change that arrives while the form is open", () => {
@@ -22,7 +21,7 @@ describe("a teammate's change that arrives while the form is open", () => {
 
     expect(
       await screen.findByText(
-        /^Jo Berg saved version 4 today at \d\d:\d\d\. Grid limit went from 7\.2 kW to 9 kW\./,
+        /^Jo Berg saved version 4 today at 09:41\. Grid limit went from 7\.2 kW to 9 kW\./,
       ),
     ).toBeVisible();
   });
@@ -77,16 +76,14 @@ describe("a teammate's change that arrives while the form is open", () => {
 test('names both serials when the PMU is replaced meanwhile', async () => {
   const {server} = await renderChangedEditor();
 
-  await act(async () =>
-    server.acceptItem({
-      kind: 'replacePmu',
-      payload: {
-        siteId: 'site-1',
-        previousPmuSerial: 'PMU-7F21A9',
-        pmuSerial: 'PMU-31C0D4',
-      },
-    }),
-  );
+  await acceptTeammateItem(server, {
+    kind: 'replacePmu',
+    payload: {
+      siteId: 'site-1',
+      previousPmuSerial: 'PMU-7F21A9',
+      pmuSerial: 'PMU-31C0D4',
+    },
+  });
 
   expect(
     await screen.findByText(/^PMU-7F21A9 was replaced by PMU-31C0D4/),
@@ -103,17 +100,17 @@ test("does not report the installer's own save as a conflict", async () => {
     screen.queryByText('Site changed by another installer', {
       includeHiddenElements: true,
     }),
-  ).toBeNull();
+  ).not.toBeOnTheScreen();
 });
 
 describe('a live change that the server refuses later', () => {
   async function renderRefusedChange() {
     const {server, services} = await renderChangedEditor();
-    await setConnected({services}, false);
-    await applyLive(services, createFakePmu({deviceVersion: 3}));
+    await setConnected(services, false);
+    await applyLive(services, createSitePmu());
     await pressButton('Done');
     await changeGridLimit(server);
-    await setConnected({services}, true);
+    await setConnected(services, true);
     await screen.findByRole('button', {name: /^Alder Lane garage.*Failed/});
     await openEditor();
   }

@@ -9,8 +9,13 @@ import {
   renderEditor,
 } from '../support/configurationActions';
 import {findTabBar, restartApp} from '../support/renderApp';
-import {findHeading} from '../support/setupActions';
-import {fillField, pressButton} from '../support/userActions';
+import {createSitePmu} from '../support/siteScenarios';
+import {
+  fillField,
+  findHeading,
+  pressButton,
+  queryButton,
+} from '../support/userActions';
 
 describe('the list of changes', () => {
   test('marks an increase', async () => {
@@ -60,7 +65,7 @@ describe('saving', () => {
 
   test('Apply live writes the parsed settings to the PMU', async () => {
     const {services} = await renderChangedEditor();
-    const pmu = createFakePmu({deviceVersion: 3});
+    const pmu = createSitePmu();
 
     await applyLive(services, pmu);
 
@@ -109,7 +114,7 @@ describe('saving', () => {
     await openEditor();
 
     expect(screen.getByLabelText('Max load')).toHaveDisplayValue('40');
-    expect(screen.queryByRole('button', {name: 'Discard draft'})).toBeNull();
+    expect(queryButton('Discard draft')).not.toBeOnTheScreen();
   });
 });
 
@@ -177,7 +182,7 @@ test('reduces the footer to one button when the keyboard leaves no room', async 
   );
 
   expect(screen.getByRole('button', {name: 'Show changes'})).toBeVisible();
-  expect(screen.queryByRole('button', {name: 'Apply live'})).toBeNull();
+  expect(queryButton('Apply live')).not.toBeOnTheScreen();
 });
 
 test('Back leaves an unchanged form without asking', async () => {

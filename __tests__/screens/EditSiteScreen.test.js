@@ -1,25 +1,28 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {commitOutboxItem} from '../../src/store/outbox/outboxThunks';
 import {updateSite} from '../../src/store/sites/siteThunks';
 import {buildApiError} from '../support/createFakeApi';
-import {CUSTOMER_ITEMS, openEditSite} from '../support/openEditSite';
 import {buildSiteItem} from '../support/recordBuilders';
-import {rejectChange} from '../support/rejectChange';
 import {navigateTo, renderApp} from '../support/renderApp';
+import {
+  acceptTeammateItem,
+  createRejectedChange,
+  waitForAcceptedItems,
+} from '../support/serverActions';
+import {CUSTOMER_ITEMS, renderEditSite} from '../support/siteScenarios';
 import {fillField, pressButton} from '../support/userActions';
-import {waitForAcceptedItems} from '../support/waitForAcceptedItems';
 
 const siteId = 'site-1';
 
 test('disables Save until something changes', async () => {
-  await openEditSite();
+  await renderEditSite();
 
   expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
 });
 
 test('sends only the changed field', async () => {
-  const {server} = await openEditSite();
+  const {server} = await renderEditSite();
 
   await fillField('Site name', 'Alder Lane workshop');
   await pressButton('Save');
@@ -30,7 +33,7 @@ test('sends only the changed field', async () => {
 });
 
 test('blocks saving a one-letter name', async () => {
-  const {server} = await openEditSite();
+  const {server} = await renderEditSite();
 
   await fillField('Site name', 'A');
   await pressButton('Save');
@@ -40,7 +43,7 @@ test('blocks saving a one-letter name', async () => {
 });
 
 test('fills in the billing address on request', async () => {
-  await openEditSite({address: '2 Canal Street'});
+  await renderEditSite({address: '2 Canal Street'});
 
   await pressButton('Use the billing address');
 
@@ -50,7 +53,7 @@ test('fills in the billing address on request', async () => {
 });
 
 test('asks before leaving with changes', async () => {
-  await openEditSite();
+  await renderEditSite();
   await fillField('Address', '2 Canal Street');
 
   await pressButton('Back');
@@ -58,25 +61,40 @@ test('asks before leaving with changes', async () => {
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
-test("reports a teammate's change and keeps the typed text", async () => {
-  const {server} = await openEditSite();
-  await fillField('Site name', 'Workshop');
+describe("a teammate's change that arrives while the form is open", () => {
+  async function renderCompetingRename() {
+    const {server} = await renderEditSite();
+    await fillField('Site name', 'Workshop');
+    await acceptTeammateItem(server, {
+      kind: 'updateSite',
+      payload: {siteId, name: 'Studio'},
+    });
+  }
 
-  await act(async () =>
-    server.acceptItem({kind: 'updateSite', payload: {siteId, name: 'Studio'}}),
-  );
+  test('is reported with its value', async () => {
+    await renderCompetingRename();
 
-  expect(await screen.findByText(/The name is now “Studio”/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Site name')).toHaveDisplayValue('Workshop');
+    expect(
+      await screen.findByText(/The name is now “Studio”/),
+    ).toBeOnTheScreen();
+  });
+
+  test('does not alter the typed text', async () => {
+    await renderCompetingRename();
+
+    await screen.findByText('Site changed by another installer');
+    expect(screen.getByLabelText('Site name')).toHaveDisplayValue('Workshop');
+  });
 });
 
 test('disables Save when a teammate decommissions the site', async () => {
-  const {server} = await openEditSite();
+  const {server} = await renderEditSite();
   await fillField('Site name', 'Workshop');
 
-  await act(async () =>
-    server.acceptItem({kind: 'decommissionSite', payload: {siteId}}),
-  );
+  await acceptTeammateItem(server, {
+    kind: 'decommissionSite',
+    payload: {siteId},
+  });
 
   expect(
     await screen.findByText('This site was decommissioned'),
@@ -85,9 +103,9 @@ test('disables Save when a teammate decommissions the site', async () => {
 });
 
 describe('a rejected new site', () => {
-  async function openRejectedSite() {
+  async function renderRejectedSite() {
     const {server} = await renderApp({items: CUSTOMER_ITEMS});
-    const item = await rejectChange(
+    const item = await createRejectedChange(
       server,
       commitOutboxItem(() => buildSiteItem()),
       buildApiError('customer_deleted', 409),
@@ -97,13 +115,13 @@ describe('a rejected new site', () => {
   }
 
   test("shows the server's reason", async () => {
-    await openRejectedSite();
+    await renderRejectedSite();
 
     expect(screen.getByText('The customer was deleted')).toBeOnTheScreen();
   });
 
   test('syncs with another customer and its other values unchanged', async () => {
-    const server = await openRejectedSite();
+    const server = await renderRejectedSite();
 
     await pressButton(/^Change customer/);
     await pressButton(/^Mei Lin/);
@@ -118,7 +136,7 @@ describe('a rejected new site', () => {
   });
 
   test('is sent after its new customer', async () => {
-    const server = await openRejectedSite();
+    const server = await renderRejectedSite();
 
     await pressButton('New customer');
     await fillField('Customer name', 'Amina Hassan');
@@ -135,7 +153,7 @@ test('corrects a rejected edit instead of queuing a change behind it', async () 
   const {server} = await renderApp({
     items: [...CUSTOMER_ITEMS, buildSiteItem()],
   });
-  await rejectChange(
+  await createRejectedChange(
     server,
     updateSite(siteId, {name: 'Workshop', address: '?'}),
     buildApiError('validation_failed', 422, {address: 'is not valid'}),

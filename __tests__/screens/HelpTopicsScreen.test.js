@@ -9,7 +9,7 @@ test.each([
   ['the PMU statuses', 'Fault'],
   ['a message that two failure codes share, once', 'Not a supported PMU'],
   ['the app version', 'Amptap 1.0.0'],
-])('shows %s', async (topic, expectedText) => {
+])('shows %s', async (_topic, expectedText) => {
   await renderApp();
   await openTab('Account');
 

@@ -1,13 +1,21 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {decommissionSite} from '../../src/store/sites/siteThunks';
 import {openEditor} from '../support/configurationActions';
 import {buildApiError} from '../support/createFakeApi';
 import {buildReading} from '../support/recordBuilders';
 import {dispatchAction, navigateTo, restartApp} from '../support/renderApp';
-import {findHeading} from '../support/setupActions';
-import {renderAppWithSite, setConnected} from '../support/siteScenarios';
-import {fillField, pressButton} from '../support/userActions';
+import {acceptTeammateItem} from '../support/serverActions';
+import {
+  renderAppWithSite,
+  saveTeammateSettings,
+} from '../support/siteScenarios';
+import {
+  fillField,
+  findHeading,
+  pressButton,
+  setConnected,
+} from '../support/userActions';
 
 const openHistory = () => navigateTo('History', {siteId: 'site-1'});
 
@@ -18,15 +26,10 @@ async function renderHistory() {
 }
 
 async function acceptSiteItem(server, kind, payload) {
-  await act(async () =>
-    server.acceptItem({kind, payload: {siteId: 'site-1', ...payload}}),
-  );
-}
-
-async function changeSettings(server, settings, confirmedDeviceVersion) {
-  await act(async () =>
-    server.changeConfiguration('site-1', settings, confirmedDeviceVersion),
-  );
+  await acceptTeammateItem(server, {
+    kind,
+    payload: {siteId: 'site-1', ...payload},
+  });
 }
 
 test('shows a skeleton while the history is read', async () => {
@@ -41,8 +44,8 @@ test('shows a skeleton while the history is read', async () => {
 test('groups the entries by day, newest first', async () => {
   const {server} = await renderHistory();
 
-  await changeSettings(server, {maxLoadAmps: 40});
-  await changeSettings(server, {maxLoadAmps: 45});
+  await saveTeammateSettings(server, {maxLoadAmps: 40});
+  await saveTeammateSettings(server, {maxLoadAmps: 45});
 
   const headings = screen.getAllByRole('heading');
   expect(headings.map(heading => heading.props.children)).toEqual([
@@ -52,16 +55,16 @@ test('groups the entries by day, newest first', async () => {
   ]);
 });
 
-test('shows the time and the user of an entry', async () => {
+test('shows the local time and the user of an entry', async () => {
   await renderHistory();
 
-  expect(screen.getByText(/^\d\d:\d\d · Sam Okafor$/)).toBeVisible();
+  expect(screen.getByText('16:30 · Sam Okafor')).toBeVisible();
 });
 
 test('shows a diff in units, with the peak times as one row', async () => {
   const {server} = await renderHistory();
 
-  await changeSettings(server, {
+  await saveTeammateSettings(server, {
     maxLoadAmps: 40,
     tariffMode: 'timeOfUse',
     peakStart: '17:00',
@@ -79,10 +82,10 @@ test('shows a diff in units, with the peak times as one row', async () => {
   );
 });
 
-test('tells a change saved without the device from an applied one', async () => {
+test('distinguishes a change saved without the device from an applied one', async () => {
   const {server} = await renderHistory();
 
-  await changeSettings(server, {maxLoadAmps: 40});
+  await saveTeammateSettings(server, {maxLoadAmps: 40});
 
   const results = screen.getAllByText(/Applied to PMU|Saved without device/);
   expect(results.map(result => result.props.children)).toEqual([
@@ -123,7 +126,7 @@ test.each([
 
 test('shows the later apply of waiting settings as its own entry', async () => {
   const {server} = await renderHistory();
-  await changeSettings(server, {maxLoadAmps: 40});
+  await saveTeammateSettings(server, {maxLoadAmps: 40});
 
   await acceptSiteItem(server, 'confirmConfiguration', {
     pmuSerial: 'PMU-7F21A9',
@@ -147,13 +150,32 @@ test('shows both serials of a replacement', async () => {
   expect(screen.getByLabelText('New PMU PMU-31C0D4')).toBeVisible();
 });
 
+test('opens from storage after an offline restart', async () => {
+  const {services} = await renderAppWithSite();
+  await setConnected(services, false);
+  await restartApp(services);
+
+  await openHistory();
+
+  expect(await screen.findByText('Site set up · version 3')).toBeVisible();
+});
+
+test('keeps the earlier entries of a decommissioned site', async () => {
+  await renderHistory();
+
+  await dispatchAction(decommissionSite('site-1'));
+
+  await screen.findByText('Decommissioned');
+  expect(screen.getByText('Site set up · version 3')).toBeVisible();
+});
+
 test('marks an entry made offline until it has synced', async () => {
   const {services} = await renderHistory();
-  await setConnected({services}, false);
+  await setConnected(services, false);
   await dispatchAction(decommissionSite('site-1'));
   const chip = screen.getByText('Not synced yet');
 
-  await setConnected({services}, true);
+  await setConnected(services, true);
 
   await waitFor(() => expect(chip).not.toBeOnTheScreen());
 });
@@ -182,7 +204,7 @@ test('loads on Try again after a storage failure', async () => {
 describe('Restore', () => {
   test('saves the earlier settings as a new version', async () => {
     const {server} = await renderHistory();
-    await changeSettings(server, {maxLoadAmps: 40}, 4);
+    await saveTeammateSettings(server, {maxLoadAmps: 40}, 4);
 
     await pressButton('Restore version 3');
     await pressButton('Save without device');
@@ -197,7 +219,7 @@ describe('Restore', () => {
 
   test('asks before replacing a draft', async () => {
     const {server, services} = await renderAppWithSite();
-    await changeSettings(server, {maxLoadAmps: 40}, 4);
+    await saveTeammateSettings(server, {maxLoadAmps: 40}, 4);
     await openEditor();
     await fillField('Max load', '50');
     await restartApp(services);
@@ -213,12 +235,12 @@ describe('Restore', () => {
     await renderHistory();
 
     await screen.findByText('Site set up · version 3');
-    expect(screen.queryByText('Restore')).toBeNull();
+    expect(screen.queryByText('Restore')).not.toBeOnTheScreen();
   });
 
   test('is not offered on a past site', async () => {
     const {server} = await renderHistory();
-    await changeSettings(server, {maxLoadAmps: 40}, 4);
+    await saveTeammateSettings(server, {maxLoadAmps: 40}, 4);
     const restoreButton = screen.getByText('Restore');
 
     await acceptSiteItem(server, 'decommissionSite');

@@ -1,13 +1,6 @@
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  render,
-  screen,
-} from '@testing-library/react-native';
+import {fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 
-import App from '../../App';
 import Card from '../../src/components/Card';
 import {updateSite} from '../../src/store/sites/siteThunks';
 import {
@@ -15,16 +8,25 @@ import {
   buildReading,
   buildSiteItem,
 } from '../support/recordBuilders';
-import {createTestPhone, dispatchAction, renderApp} from '../support/renderApp';
 import {
-  rejectChanges,
+  dispatchAction,
+  renderApp,
+  renderAppDuringDownload,
+} from '../support/renderApp';
+import {rejectChanges} from '../support/serverActions';
+import {
   renderAppWithSite,
-  setConnected,
+  saveTeammateSettings,
   SITE_ID,
 } from '../support/siteScenarios';
-import {fillField, pressButton, selectOption} from '../support/userActions';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+  setConnected,
+} from '../support/userActions';
 
-const FIRM_ITEMS = [
+const COMPANY_ITEMS = [
   buildCustomerItem(),
   buildCustomerItem({customerId: 'customer-2', name: 'Tomás Ortega'}),
   buildSiteItem({
@@ -45,7 +47,7 @@ const FIRM_ITEMS = [
   {kind: 'decommissionSite', payload: {siteId: 'site-4'}},
 ];
 
-const renderFirm = () => renderApp({items: FIRM_ITEMS});
+const renderInstallations = () => renderApp({items: COMPANY_ITEMS});
 
 function getRowLabels() {
   return screen
@@ -67,8 +69,8 @@ function pullToRefresh() {
 }
 
 describe('the list', () => {
-  it('lists active sites by name, with customer, serial and status', async () => {
-    await renderFirm();
+  test('lists active sites by name, with customer, serial and status', async () => {
+    await renderInstallations();
 
     expect(getRowLabels()).toEqual([
       'Alder Lane garage, Priya Raman, PMU-7F21A9, Active, Synced',
@@ -77,8 +79,8 @@ describe('the list', () => {
     ]);
   });
 
-  it('lists decommissioned sites under Past', async () => {
-    await renderFirm();
+  test('lists decommissioned sites under Past', async () => {
+    await renderInstallations();
 
     await selectOption('Past · 1');
 
@@ -87,16 +89,17 @@ describe('the list', () => {
     ]);
   });
 
-  it('marks a site Pending while its change is unsent', async () => {
-    await setConnected(await renderAppWithSite(), false);
+  test('marks a site Pending while its change is unsent', async () => {
+    const {services} = await renderAppWithSite();
+    await setConnected(services, false);
 
     await dispatchAction(updateSite(SITE_ID, {name: 'Alder Lane barn'}));
 
     expect(screen.getByText('Pending')).toBeOnTheScreen();
   });
 
-  it('opens the site of a row', async () => {
-    await renderFirm();
+  test('opens the site of a row', async () => {
+    await renderInstallations();
 
     await pressButton(/^Harbour Bakery/);
 
@@ -105,7 +108,7 @@ describe('the list', () => {
     ).toBeOnTheScreen();
   });
 
-  it('mounts only the first rows of a long list', async () => {
+  test('mounts only the first rows of a long list', async () => {
     const siteItems = Array.from({length: 200}, (_, index) =>
       buildSiteItem({siteId: `site-${index}`, pmuSerial: `PMU-${index}`}),
     );
@@ -115,15 +118,13 @@ describe('the list', () => {
     expect(getRowLabels()).toHaveLength(10);
   });
 
-  it('renders only the changed row again', async () => {
-    const {server} = await renderFirm();
+  test('renders only the changed row again', async () => {
+    const {server} = await renderInstallations();
     const getCardProps = () =>
       screen.UNSAFE_getAllByType(Card).map(card => card.props);
     const previousProps = getCardProps();
 
-    await act(async () =>
-      server.changeConfiguration(SITE_ID, {maxLoadAmps: 40}),
-    );
+    await saveTeammateSettings(server, {maxLoadAmps: 40});
 
     expect(getCardProps().map(props => !previousProps.includes(props))).toEqual(
       [true, false, false],
@@ -132,19 +133,15 @@ describe('the list', () => {
 });
 
 describe('without sites', () => {
-  it('shows a skeleton during the first download', async () => {
-    const {server, services} = await createTestPhone();
-    server.holdRequests('fetchChanges');
-    render(<App services={services} />);
-
-    await pressButton('Continue while it downloads');
+  test('shows a skeleton during the first download', async () => {
+    await renderAppDuringDownload();
 
     expect(
       await screen.findByRole('progressbar', {name: 'Loading installations'}),
     ).toBeOnTheScreen();
   });
 
-  it('invites a first scan', async () => {
+  test('shows the empty state', async () => {
     await renderApp();
 
     expect(
@@ -152,7 +149,7 @@ describe('without sites', () => {
     ).toBeOnTheScreen();
   });
 
-  it('opens Scan from the empty state', async () => {
+  test('opens Scan from the empty state', async () => {
     await renderApp();
 
     await pressButton('Scan a PMU');
@@ -160,7 +157,7 @@ describe('without sites', () => {
     expect(screen.getByLabelText(/^Scan, tab/)).toBeSelected();
   });
 
-  it('explains an empty Past', async () => {
+  test('explains an empty Past', async () => {
     await renderAppWithSite();
 
     await selectOption('Past · 0');
@@ -170,28 +167,28 @@ describe('without sites', () => {
 });
 
 describe('search', () => {
-  it.each([
+  test.each([
     [' BAKERY ', 'Harbour Bakery'],
     ['tomas', 'Mill Road workshop'],
     ['pmu 7f21a9', 'Alder Lane garage'],
   ])('finds %p', async (query, expectedName) => {
-    await renderFirm();
+    await renderInstallations();
 
     await searchSites(query);
 
     expect(getSiteNames()).toEqual([expectedName]);
   });
 
-  it('says when no site matches', async () => {
-    await renderFirm();
+  test('says when no site matches', async () => {
+    await renderInstallations();
 
     await searchSites('(');
 
     expect(screen.getByText('No site matches')).toBeOnTheScreen();
   });
 
-  it('leads to a match that is under Past', async () => {
-    await renderFirm();
+  test('leads to a match that is under Past', async () => {
+    await renderInstallations();
     await searchSites('quay');
 
     await pressButton('Show 1 past site');
@@ -201,50 +198,51 @@ describe('search', () => {
 });
 
 describe('Needs attention', () => {
-  it('is hidden while no site needs attention', async () => {
+  test('is hidden while no site needs attention', async () => {
     await renderAppWithSite();
 
     expect(screen.queryByText(/Needs attention/)).not.toBeOnTheScreen();
   });
 
-  it('keeps the sites that are Pending device or have a fault', async () => {
-    await renderFirm();
+  test('keeps the sites that are Pending device or have a fault', async () => {
+    await renderInstallations();
 
     await toggleAttentionFilter();
 
     expect(getSiteNames()).toEqual(['Harbour Bakery', 'Mill Road workshop']);
   });
 
-  it('counts only the sites that match the search', async () => {
-    await renderFirm();
+  test('counts only the sites that match the search', async () => {
+    await renderInstallations();
 
     await searchSites('bakery');
 
     expect(screen.getByText('Needs attention · 1')).toBeOnTheScreen();
   });
 
-  it('counts a Failed site', async () => {
-    rejectChanges(await renderAppWithSite(), 'customer_deleted');
+  test('counts a Failed site', async () => {
+    const {server} = await renderAppWithSite();
+    rejectChanges(server, 'customer_deleted');
 
     await dispatchAction(updateSite(SITE_ID, {name: 'Alder Lane barn'}));
 
     expect(await screen.findByText('Needs attention · 1')).toBeOnTheScreen();
   });
 
-  it('switches itself off once the last site is resolved', async () => {
+  test('switches itself off once the last site is resolved', async () => {
     const {server} = await renderAppWithSite({
       site: {confirmedDeviceVersion: undefined},
     });
     await toggleAttentionFilter();
 
-    await act(async () => server.changeConfiguration(SITE_ID, {}, 4));
+    await saveTeammateSettings(server, {}, 4);
 
     expect(await screen.findByText('Synced')).toBeOnTheScreen();
   });
 });
 
 describe('pull-to-refresh', () => {
-  it('fetches a change that was not announced', async () => {
+  test('fetches a change that was not announced', async () => {
     const {server} = await renderAppWithSite();
     server.sockets.clear();
     server.changeConfiguration(SITE_ID, {maxLoadAmps: 40});
@@ -254,7 +252,7 @@ describe('pull-to-refresh', () => {
     expect(await screen.findByText('Pending device')).toBeOnTheScreen();
   });
 
-  it('shows the indicator while the request is open', async () => {
+  test('shows the indicator while the request is open', async () => {
     const {server} = await renderAppWithSite();
     server.holdRequests('fetchChanges');
 
@@ -263,7 +261,7 @@ describe('pull-to-refresh', () => {
     expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
   });
 
-  it('reports an unreachable server', async () => {
+  test('reports an unreachable server', async () => {
     const {server} = await renderAppWithSite();
     server.failRequests('fetchChanges');
 

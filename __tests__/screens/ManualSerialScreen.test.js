@@ -1,15 +1,14 @@
-import {fireEventAsync, render, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 
-import App from '../../App';
 import {buildCustomerItem, buildSiteItem} from '../support/recordBuilders';
 import {
-  createTestPhone,
   navigateTo,
   openTab,
   renderApp,
+  renderAppDuringDownload,
 } from '../support/renderApp';
-import {fillWizard, findHeading} from '../support/setupActions';
-import {fillField, pressButton} from '../support/userActions';
+import {fillWizard} from '../support/setupActions';
+import {fillField, findHeading, pressButton} from '../support/userActions';
 
 async function typeSerial(text) {
   await renderApp({items: [buildCustomerItem(), buildSiteItem()]});
@@ -69,10 +68,7 @@ test('shows a field error for an empty serial', async () => {
 });
 
 test('treats no serial as unknown during the first download', async () => {
-  const {server, services} = await createTestPhone();
-  server.holdRequests('fetchChanges');
-  render(<App services={services} />);
-  await pressButton('Continue while it downloads');
+  await renderAppDuringDownload();
   await navigateTo('ManualSerial');
 
   await fillField('PMU serial', 'PMU-C40E12');

@@ -2,21 +2,20 @@ import {act, screen} from '@testing-library/react-native';
 
 import {buildCustomerItem, buildSiteItem} from '../support/recordBuilders';
 import {openTab, restartApp} from '../support/renderApp';
+import {getSentPayloads} from '../support/serverActions';
+import {fillWizard, scanTag, startSetup} from '../support/setupActions';
 import {
-  fillWizard,
+  fillField,
   findHeading,
-  getSentPayloads,
   presentTag,
-  scanTag,
-  startSetup,
-} from '../support/setupActions';
-import {fillField, pressButton} from '../support/userActions';
+  pressButton,
+} from '../support/userActions';
 
 async function startNamedSetup() {
-  const testSetup = await startSetup();
+  const app = await startSetup();
   await pressButton('Next');
   await fillField('Site name', 'Flat 7');
-  return testSetup;
+  return app;
 }
 
 describe('leaving the wizard', () => {
@@ -56,7 +55,7 @@ describe('leaving the wizard', () => {
     await pressButton('Discard setup');
 
     await findHeading('Scan');
-    expect(screen.queryByText(/Unfinished setup/)).toBeNull();
+    expect(screen.queryByText(/Unfinished setup/)).not.toBeOnTheScreen();
   });
 
   test('stays open if Finish later cannot store the draft', async () => {
@@ -90,34 +89,44 @@ describe('leaving the wizard', () => {
     await openTab('Scan');
 
     await findHeading('Scan');
-    expect(screen.queryByText(/Unfinished setup/)).toBeNull();
+    expect(screen.queryByText(/Unfinished setup/)).not.toBeOnTheScreen();
   });
 });
 
 describe('after the app is killed', () => {
-  test('the setup resumes on the first incomplete step', async () => {
+  async function renderStoredSetup() {
     const {pmu, services} = await startNamedSetup();
     await restartApp(services);
-
     await scanTag(services, pmu);
+  }
+
+  test('the setup resumes on the first incomplete step', async () => {
+    await renderStoredSetup();
+
     await pressButton('Resume setup');
 
     expect(screen.getByLabelText('Site name')).toHaveDisplayValue('Flat 7');
   });
 
-  test('Start over clears the form and its draft', async () => {
-    const {pmu, services} = await startNamedSetup();
-    await restartApp(services);
-    await scanTag(services, pmu);
+  test('Start over clears the form', async () => {
+    await renderStoredSetup();
 
     await pressButton('Start over');
     await pressButton('Discard');
     await pressButton('Next');
 
     expect(screen.getByLabelText('Site name')).toHaveDisplayValue('');
+  });
+
+  test('Start over deletes the draft', async () => {
+    await renderStoredSetup();
+
+    await pressButton('Start over');
+    await pressButton('Discard');
     await pressButton('Close');
+
     await findHeading('Scan');
-    expect(screen.queryByText(/Unfinished setup/)).toBeNull();
+    expect(screen.queryByText(/Unfinished setup/)).not.toBeOnTheScreen();
   });
 
   test('a write that landed is shown as existing settings and replaced', async () => {

@@ -2,19 +2,22 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
 import {createFakePmu} from '../../dev/fakes/fakePmu';
-import {mockBackButton} from '../support/mockBackButton';
 import {buildCustomerItem, buildSiteItem} from '../support/recordBuilders';
 import {renderApp} from '../support/renderApp';
+import {acceptTeammateItem, getSentPayloads} from '../support/serverActions';
 import {
-  fillLimits,
+  fillSiteStep,
   fillWizard,
-  findHeading,
-  getSentPayloads,
-  presentTag,
+  fillWizardForCustomer,
   scanTag,
   startSetup,
 } from '../support/setupActions';
-import {fillField, pressButton} from '../support/userActions';
+import {
+  findHeading,
+  mockBackButton,
+  presentTag,
+  pressButton,
+} from '../support/userActions';
 
 describe('the steps', () => {
   test('show what was read from a new PMU', async () => {
@@ -23,7 +26,9 @@ describe('the steps', () => {
     expect(screen.getByText('PMU-7F21A9')).toBeOnTheScreen();
     expect(screen.getByText('P200')).toBeOnTheScreen();
     expect(screen.getByText('2.4.1')).toBeOnTheScreen();
-    expect(screen.queryByText('This PMU already has settings')).toBeNull();
+    expect(
+      screen.queryByText('This PMU already has settings'),
+    ).not.toBeOnTheScreen();
   });
 
   test('say when the PMU already has settings', async () => {
@@ -53,6 +58,18 @@ describe('the steps', () => {
     ).toBeOnTheScreen();
     expect(screen.getByText('Enter a site name')).toBeOnTheScreen();
     expect(screen.getByText("Enter the site's address")).toBeOnTheScreen();
+  });
+
+  test('give the limits no default values', async () => {
+    await startSetup();
+    await pressButton('Next');
+    await fillSiteStep();
+
+    await pressButton('Next');
+
+    expect(screen.getByLabelText('Max load')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Grid limit')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Backup reserve')).toHaveDisplayValue('');
   });
 
   test('go back one at a time with the system back action', async () => {
@@ -107,7 +124,7 @@ describe('saving', () => {
   });
 
   test('without the device says that the PMU has not been changed', async () => {
-    const {services} = await startSetup();
+    await startSetup();
     await fillWizard();
 
     await pressButton('Save without device');
@@ -116,6 +133,15 @@ describe('saving', () => {
       await findHeading('Saved. The PMU has not been changed.'),
     ).toBeOnTheScreen();
     expect(screen.getByText('Pending device')).toBeOnTheScreen();
+  });
+
+  test('without the device does not vibrate', async () => {
+    const {services} = await startSetup();
+    await fillWizard();
+
+    await pressButton('Save without device');
+
+    await findHeading('Saved. The PMU has not been changed.');
     expect(services.haptics.getVibrationCount()).toBe(0);
   });
 
@@ -133,20 +159,12 @@ describe('saving', () => {
 
   test('returns to the second step if the customer was deleted', async () => {
     const {server} = await startSetup({items: [buildCustomerItem()]});
-    await pressButton('Next');
-    await pressButton('Choose customer');
-    await pressButton(/^Priya Raman/);
-    await fillField('Site name', 'Flat 7');
-    await pressButton('Use the billing address');
-    await pressButton('Next');
-    await fillLimits();
+    await fillWizardForCustomer('Priya Raman');
 
-    await act(async () =>
-      server.acceptItem({
-        kind: 'deleteCustomer',
-        payload: {customerId: 'customer-1'},
-      }),
-    );
+    await acceptTeammateItem(server, {
+      kind: 'deleteCustomer',
+      payload: {customerId: 'customer-1'},
+    });
     await screen.findByText(/was deleted/, {includeHiddenElements: true});
     await pressButton('Save');
 

@@ -4,17 +4,16 @@ import {updateCustomer} from '../../src/store/customers/customerThunks';
 import {updateSite} from '../../src/store/sites/siteThunks';
 import {buildCustomerItem, buildSiteItem} from '../support/recordBuilders';
 import {dispatchAction, navigateTo} from '../support/renderApp';
+import {rejectChanges} from '../support/serverActions';
 import {
   causeConflict,
   queueChange,
-  rejectChanges,
   renderAppWithSite,
   saveSettings,
-  setConnected,
   SITE_ID,
   writeSettings,
 } from '../support/siteScenarios';
-import {pressButton} from '../support/userActions';
+import {pressButton, queryButton, setConnected} from '../support/userActions';
 
 const NEW_SITE = buildSiteItem({
   siteId: 'site-2',
@@ -35,10 +34,8 @@ async function renderPendingChanges() {
 const renameSite = () =>
   dispatchAction(updateSite(SITE_ID, {name: 'Alder Lane barn'}));
 
-const queryButton = name => screen.queryByRole('button', {name});
-
 describe('a queued change', () => {
-  it.each([
+  test.each([
     ['Orchard House, New site', NEW_SITE],
     ['Mei Lin, New customer', NEW_CUSTOMER],
     [
@@ -46,7 +43,8 @@ describe('a queued change', () => {
       {kind: 'decommissionSite', payload: {siteId: SITE_ID}},
     ],
   ])('is listed as %p', async (expectedName, item) => {
-    await setConnected(await renderPendingChanges(), false);
+    const {services} = await renderPendingChanges();
+    await setConnected(services, false);
 
     await queueChange(item);
 
@@ -55,8 +53,9 @@ describe('a queued change', () => {
     ).toBeOnTheScreen();
   });
 
-  it('lists its settings as a diff', async () => {
-    await setConnected(await renderPendingChanges(), false);
+  test('lists its settings as a diff', async () => {
+    const {services} = await renderPendingChanges();
+    await setConnected(services, false);
 
     await saveSettings({gridLimitKw: 5});
 
@@ -65,8 +64,9 @@ describe('a queued change', () => {
     ).toBeOnTheScreen();
   });
 
-  it('lists a cleared field as Removed', async () => {
-    await setConnected(await renderPendingChanges(), false);
+  test('lists a cleared field as Removed', async () => {
+    const {services} = await renderPendingChanges();
+    await setConnected(services, false);
 
     await dispatchAction(updateCustomer('customer-1', {phone: null}));
 
@@ -74,16 +74,18 @@ describe('a queued change', () => {
     expect(screen.getByText('Removed')).toBeOnTheScreen();
   });
 
-  it('waits for a connection while offline', async () => {
-    await setConnected(await renderPendingChanges(), false);
+  test('waits for a connection while offline', async () => {
+    const {services} = await renderPendingChanges();
+    await setConnected(services, false);
 
     await renameSite();
 
     expect(screen.getByText('Waiting for a connection')).toBeOnTheScreen();
   });
 
-  it('names the earlier change that it waits for', async () => {
-    rejectChanges(await renderPendingChanges(), 'customer_deleted');
+  test('names the earlier change that it waits for', async () => {
+    const {server} = await renderPendingChanges();
+    rejectChanges(server, 'customer_deleted');
     await renameSite();
 
     await saveSettings({gridLimitKw: 5});
@@ -93,31 +95,29 @@ describe('a queued change', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows its last error and its next retry', async () => {
+  test('shows its last error and its next retry', async () => {
     const {server} = await renderPendingChanges();
     server.failRequests('sendOutboxItem');
 
     await renameSite();
 
     expect(
-      await screen.findByText(
-        /^Can't reach the server\. Next try at \d\d:\d\d/,
-      ),
+      await screen.findByText(/^Can't reach the server\. Next try at 09:41/),
     ).toBeOnTheScreen();
   });
 
-  it('is sent at once by Retry', async () => {
+  test('is sent at once by Retry', async () => {
     const {server} = await renderPendingChanges();
-    const restoreServer = server.failRequests('sendOutboxItem');
+    const restoreRequests = server.failRequests('sendOutboxItem');
     await renameSite();
-    restoreServer();
+    restoreRequests();
 
     await pressButton('Retry');
 
     expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen();
   });
 
-  it('cannot be discarded while it is being sent', async () => {
+  test('cannot be discarded while it is being sent', async () => {
     const {server} = await renderPendingChanges();
     server.holdRequests('sendOutboxItem');
 
@@ -128,13 +128,14 @@ describe('a queued change', () => {
 });
 
 describe('a rejected change', () => {
-  it.each([
+  test.each([
     ['customer_deleted', 'Site name', 'Orchard House', NEW_SITE],
     ['validation_failed', 'Customer name', 'Mei Lin', NEW_CUSTOMER],
   ])(
     'with %s opens Fix on its %s',
     async (code, label, expectedValue, item) => {
-      rejectChanges(await renderPendingChanges(), code);
+      const {server} = await renderPendingChanges();
+      rejectChanges(server, code);
       await queueChange(item);
 
       await pressButton('Fix');
@@ -145,8 +146,9 @@ describe('a rejected change', () => {
     },
   );
 
-  it('with serial_in_use opens Fix on the serial', async () => {
-    rejectChanges(await renderPendingChanges(), 'serial_in_use');
+  test('with serial_in_use opens Fix on the serial', async () => {
+    const {server} = await renderPendingChanges();
+    rejectChanges(server, 'serial_in_use');
     await queueChange(NEW_SITE);
 
     await pressButton('Fix');
@@ -156,8 +158,9 @@ describe('a rejected change', () => {
     ).toBeOnTheScreen();
   });
 
-  it('offers neither Fix nor Retry for a decommissioned site', async () => {
-    rejectChanges(await renderPendingChanges(), 'site_decommissioned');
+  test('offers neither Fix nor Retry for a decommissioned site', async () => {
+    const {server} = await renderPendingChanges();
+    rejectChanges(server, 'site_decommissioned');
 
     await renameSite();
 
@@ -165,11 +168,11 @@ describe('a rejected change', () => {
     expect(queryButton(/^(Fix|Retry)$/)).not.toBeOnTheScreen();
   });
 
-  it('says that the PMU holds the settings that reached it', async () => {
+  test('says that the PMU holds the settings that reached it', async () => {
     const app = await renderPendingChanges();
-    rejectChanges(app, 'site_decommissioned');
+    rejectChanges(app.server, 'site_decommissioned');
 
-    await writeSettings(app, {maxLoadAmps: 40});
+    await writeSettings(app.services, {maxLoadAmps: 40});
 
     expect(
       await screen.findByText('The PMU holds these settings'),
@@ -177,8 +180,9 @@ describe('a rejected change', () => {
     expect(screen.getByText(/needs another visit/)).toBeOnTheScreen();
   });
 
-  it('says nothing of the PMU when it was saved without the device', async () => {
-    rejectChanges(await renderPendingChanges(), 'site_decommissioned');
+  test('says nothing of the PMU when it was saved without the device', async () => {
+    const {server} = await renderPendingChanges();
+    rejectChanges(server, 'site_decommissioned');
 
     await saveSettings({maxLoadAmps: 40});
 
@@ -188,8 +192,9 @@ describe('a rejected change', () => {
 });
 
 describe('Discard', () => {
-  it('removes the change after a confirmation', async () => {
-    await setConnected(await renderPendingChanges(), false);
+  test('removes the change after a confirmation', async () => {
+    const {services} = await renderPendingChanges();
+    await setConnected(services, false);
     await renameSite();
 
     await pressButton('Discard');
@@ -198,10 +203,10 @@ describe('Discard', () => {
     expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
   });
 
-  it('warns that the PMU keeps settings that reached it', async () => {
+  test('warns that the PMU keeps settings that reached it', async () => {
     const app = await renderPendingChanges();
-    await setConnected(app, false);
-    await writeSettings(app, {maxLoadAmps: 40});
+    await setConnected(app.services, false);
+    await writeSettings(app.services, {maxLoadAmps: 40});
 
     await pressButton('Discard');
 
@@ -212,8 +217,9 @@ describe('Discard', () => {
     ).toBeOnTheScreen();
   });
 
-  it('counts the later changes that go with it', async () => {
-    await setConnected(await renderPendingChanges(), false);
+  test('counts the later changes that go with it', async () => {
+    const {services} = await renderPendingChanges();
+    await setConnected(services, false);
     await saveSettings({maxLoadAmps: 40});
     await saveSettings({gridLimitKw: 5});
 
@@ -225,7 +231,7 @@ describe('Discard', () => {
   });
 });
 
-it('lists a conflict with a way to review the draft', async () => {
+test('lists a conflict with a way to review the draft', async () => {
   await causeConflict(await renderPendingChanges());
 
   expect(

@@ -6,11 +6,17 @@ import {
   createNonNdefTag,
   createTextTag,
 } from '../../dev/fakes/fakeTags';
-import {mockBackButton} from '../support/mockBackButton';
 import {buildCustomerItem, buildSiteItem} from '../support/recordBuilders';
 import {openTab, renderApp, restartApp} from '../support/renderApp';
-import {findHeading, presentTag, scanTag} from '../support/setupActions';
-import {fillField, pressButton} from '../support/userActions';
+import {scanTag} from '../support/setupActions';
+import {createSitePmu} from '../support/siteScenarios';
+import {
+  fillField,
+  findHeading,
+  mockBackButton,
+  presentTag,
+  pressButton,
+} from '../support/userActions';
 
 const SITE_ITEMS = [buildCustomerItem(), buildSiteItem()];
 
@@ -28,22 +34,37 @@ describe('the NFC request', () => {
     expect(nfc.isWaitingForTag()).toBe(true);
   });
 
-  test('ends on going back, and the next one works', async () => {
+  test('ends on the system back action', async () => {
     const pressBackButton = mockBackButton();
-    const services = await renderScan();
+    const {nfc} = await renderScan();
 
     await pressBackButton();
-    expect(services.nfc.isSessionOpen()).toBe(false);
+
+    expect(nfc.isSessionOpen()).toBe(false);
+  });
+
+  test('reads a PMU after the system back action ended the previous one', async () => {
+    const pressBackButton = mockBackButton();
+    const services = await renderScan();
+    await pressBackButton();
+
     await scanTag(services, createFakePmu());
 
     expect(await findHeading('Device')).toBeOnTheScreen();
   });
 
-  test('is open only in the foreground', async () => {
+  test('ends in the background', async () => {
     const {appState, nfc} = await renderScan();
 
     await act(async () => appState.setForeground(false));
+
     expect(nfc.isSessionOpen()).toBe(false);
+  });
+
+  test('resumes in the foreground', async () => {
+    const {appState, nfc} = await renderScan();
+    await act(async () => appState.setForeground(false));
+
     await act(async () => appState.setForeground(true));
 
     expect(nfc.isWaitingForTag()).toBe(true);
@@ -85,7 +106,7 @@ describe('a failed scan', () => {
     ['a blank tag', createBlankTag()],
     ['a non-NDEF tag', createNonNdefTag()],
     ['truncated JSON', createTextTag('{"serial":')],
-  ])('reports %s as unsupported', async (description, tag) => {
+  ])('reports %s as unsupported', async (_description, tag) => {
     const services = await renderScan();
 
     await presentTag(services, tag);
@@ -116,6 +137,15 @@ describe('a failed scan', () => {
 
     expect(nfc.getSettingsOpenCount()).toBe(1);
   });
+
+  test('links to Help', async () => {
+    const services = await renderScan();
+    await presentTag(services, createBlankTag());
+
+    await pressButton('Get help');
+
+    expect(await findHeading('Help')).toBeOnTheScreen();
+  });
 });
 
 describe("a site's PMU", () => {
@@ -130,7 +160,7 @@ describe("a site's PMU", () => {
   test('opens that site', async () => {
     const services = await renderScan({items: SITE_ITEMS});
 
-    await presentTag(services, createFakePmu({deviceVersion: 3}));
+    await presentTag(services, createSitePmu());
 
     expect(await findHeading('Alder Lane garage')).toBeOnTheScreen();
     expect(services.nfc.isSessionOpen()).toBe(false);
@@ -138,7 +168,7 @@ describe("a site's PMU", () => {
 
   test('can be written straight after the scan', async () => {
     const services = await renderScan({items: SITE_ITEMS});
-    const pmu = createFakePmu({deviceVersion: 3});
+    const pmu = createSitePmu();
 
     await scanAndApply(services, pmu);
 
@@ -148,7 +178,7 @@ describe("a site's PMU", () => {
 
   test('offers the configuration draft after a write erased its tag', async () => {
     const services = await renderScan({items: SITE_ITEMS});
-    const pmu = createFakePmu({deviceVersion: 3});
+    const pmu = createSitePmu();
     await scanAndApply(services, pmu, {leavesAt: 'duringWrite'});
     await restartApp(services);
 

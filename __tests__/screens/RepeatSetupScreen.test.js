@@ -3,22 +3,24 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {createFakePmu} from '../../dev/fakes/fakePmu';
 import {buildCustomerItem, buildSiteItem} from '../support/recordBuilders';
 import {navigateTo, renderApp} from '../support/renderApp';
+import {getSentPayloads} from '../support/serverActions';
+import {createSitePmu} from '../support/siteScenarios';
 import {
+  fillField,
   findHeading,
-  getSentPayloads,
   presentTag,
-} from '../support/setupActions';
-import {fillField, pressButton} from '../support/userActions';
+  pressButton,
+} from '../support/userActions';
 
 /** Renders the result of a site's setup, waiting for the next PMU. */
 async function renderNextScan({name = 'Flat 7', otherItems = []} = {}) {
   const siteItem = buildSiteItem({name, lat: 51.45, lng: -2.58});
-  const testApp = await renderApp({
+  const app = await renderApp({
     items: [buildCustomerItem(), siteItem, ...otherItems],
   });
   await navigateTo('SetupResult', {siteId: 'site-1', deviceVersion: 3});
   await pressButton('Next PMU, same settings');
-  return testApp;
+  return app;
 }
 
 async function renderReview({deviceVersion, ...options} = {}) {
@@ -70,7 +72,7 @@ test('says when the next PMU already has settings', async () => {
 test('refuses the PMU that was just set up', async () => {
   const {services} = await renderNextScan();
 
-  await presentTag(services, createFakePmu({deviceVersion: 3}));
+  await presentTag(services, createSitePmu());
 
   expect(
     await screen.findByText(/^PMU-7F21A9 is installed at Flat 7\./),
@@ -93,15 +95,17 @@ test('saves a name and a limit that were edited on the review', async () => {
   );
 });
 
-test('does not repeat the confirmation after a save without the device', async () => {
+test('shows one confirmation of a save without the device', async () => {
   await renderReview();
 
   await pressButton('Save without device');
 
   await screen.findByRole('button', {name: 'View site'});
   expect(
-    await findHeading('Saved. The PMU has not been changed.'),
-  ).toBeOnTheScreen();
+    screen.getAllByText('Saved. The PMU has not been changed.', {
+      includeHiddenElements: true,
+    }),
+  ).toHaveLength(1);
 });
 
 test('opens the site form if the suggested name is too long', async () => {

@@ -2,23 +2,17 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {createFakePmu} from '../../dev/fakes/fakePmu';
 import {selectPendingChanges} from '../../src/store/outbox/outboxSelectors';
-import {pullChanges} from '../../src/store/sync/syncThunks';
 import {buildApiError} from '../support/createFakeApi';
 import {buildCustomerItem, buildSiteItem} from '../support/recordBuilders';
+import {getStore, navigateTo, renderApp} from '../support/renderApp';
+import {acceptTeammateItem, getSentPayloads} from '../support/serverActions';
+import {fillWizard, startSetup} from '../support/setupActions';
 import {
-  dispatchAction,
-  getStore,
-  navigateTo,
-  renderApp,
-} from '../support/renderApp';
-import {
-  fillWizard,
+  fillField,
   findHeading,
-  getSentPayloads,
   presentTag,
-  startSetup,
-} from '../support/setupActions';
-import {fillField, pressButton} from '../support/userActions';
+  pressButton,
+} from '../support/userActions';
 
 const ITEMS = [
   buildCustomerItem(),
@@ -31,10 +25,10 @@ const ITEMS = [
 ];
 
 async function renderReplacement() {
-  const testApp = await renderApp({items: ITEMS});
+  const app = await renderApp({items: ITEMS});
   await navigateTo('SiteDetail', {siteId: 'site-1'});
   await navigateTo('ReplacePmu', {siteId: 'site-1'});
-  return testApp;
+  return app;
 }
 
 async function scanNewPmu(services, pmuFields) {
@@ -86,11 +80,11 @@ test("asks before overwriting a used PMU's settings", async () => {
 test('closes the scan sheet when the system sheet is cancelled', async () => {
   const {services} = await renderReplacement();
   await pressButton('Scan new PMU');
-  await findHeading('Hold phone near the PMU');
+  const prompt = await findHeading('Hold phone near the PMU');
 
   await act(async () => services.nfc.failNextSession('cancelled'));
 
-  expect(screen.queryByLabelText('Read PMU')).toBeNull();
+  expect(prompt).not.toBeOnTheScreen();
 });
 
 test('saves a typed serial without the device', async () => {
@@ -150,7 +144,7 @@ test('warns of a typed serial that resembles one in use', async () => {
 test('saves nothing if a teammate has replaced the PMU meanwhile', async () => {
   const {server} = await renderReplacement();
   await typeNewSerial('PMU-C40E12');
-  server.acceptItem({
+  await acceptTeammateItem(server, {
     kind: 'replacePmu',
     payload: {
       siteId: 'site-1',
@@ -158,7 +152,6 @@ test('saves nothing if a teammate has replaced the PMU meanwhile', async () => {
       pmuSerial: 'PMU-AAAAAA',
     },
   });
-  await dispatchAction(pullChanges());
 
   await pressButton('Save without device');
 
@@ -181,6 +174,7 @@ test('keeps the new serial on screen if storage fails', async () => {
 
 test('corrects the serial of a setup that the server refused', async () => {
   const {server} = await startSetup();
+  // The server accepts the new customer, and then refuses the site.
   server.api.sendOutboxItem
     .mockImplementationOnce(server.api.sendOutboxItem.getMockImplementation())
     .mockRejectedValueOnce(buildApiError('serial_in_use', 409));

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {renderApp} from '../support/renderApp';
 import {fillField, pressButton} from '../support/userActions';
 
-async function openResetPassword(email) {
+async function renderResetPassword(email) {
   const {server} = await renderApp({user: null});
   await fillField('Email', email);
   await pressButton('Forgot password?');
@@ -11,7 +11,7 @@ async function openResetPassword(email) {
 }
 
 test('requests a link for the email typed on Sign in', async () => {
-  const server = await openResetPassword(' Jo@Northside.example');
+  const server = await renderResetPassword(' Jo@Northside.example');
 
   await pressButton('Send reset link');
 
@@ -22,7 +22,7 @@ test('requests a link for the email typed on Sign in', async () => {
 });
 
 test('sends nothing for a malformed email', async () => {
-  const server = await openResetPassword('jo');
+  const server = await renderResetPassword('jo');
 
   await pressButton('Send reset link');
 
@@ -33,7 +33,7 @@ test('sends nothing for a malformed email', async () => {
 });
 
 test('keeps the email when the server is unreachable', async () => {
-  const server = await openResetPassword('jo@northside.example');
+  const server = await renderResetPassword('jo@northside.example');
   server.failRequests('requestPasswordReset');
 
   await pressButton('Send reset link');

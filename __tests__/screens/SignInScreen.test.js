@@ -18,15 +18,24 @@ test('opens the tabs after signing in', async () => {
   expect(await findTabBar()).toBeOnTheScreen();
 });
 
-test('normalises the email and sends the password as typed', async () => {
+test('trims and lower-cases the email', async () => {
   const {server} = await renderApp({user: null});
 
   await submitCredentials(' Sam@Northside.Example ');
 
-  expect(server.api.logIn).toHaveBeenCalledWith({
-    email: 'sam@northside.example',
-    password: 'correct horse ',
-  });
+  expect(server.api.logIn).toHaveBeenCalledWith(
+    expect.objectContaining({email: 'sam@northside.example'}),
+  );
+});
+
+test("keeps the password's trailing space", async () => {
+  const {server} = await renderApp({user: null});
+
+  await submitCredentials();
+
+  expect(server.api.logIn).toHaveBeenCalledWith(
+    expect.objectContaining({password: 'correct horse '}),
+  );
 });
 
 test('shows an error on each empty field', async () => {
@@ -98,7 +107,7 @@ test('reveals the password on request', async () => {
   );
 });
 
-test('says so when the server has ended the session', async () => {
+test('reports a session that the server has revoked', async () => {
   const {server, services} = await renderApp();
   server.failRequests('fetchChanges', buildApiError('unauthorized', 401));
 

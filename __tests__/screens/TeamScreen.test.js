@@ -3,7 +3,13 @@ import {act, screen} from '@testing-library/react-native';
 import {buildApiError} from '../support/createFakeApi';
 import {buildUser, INSTALLER, LEAD} from '../support/recordBuilders';
 import {openTab, renderApp} from '../support/renderApp';
-import {fillField, pressButton, selectOption} from '../support/userActions';
+import {
+  fillField,
+  findHeading,
+  pressButton,
+  selectOption,
+  setConnected,
+} from '../support/userActions';
 
 const INVITED_USER = buildUser({
   id: 'user-invited',
@@ -12,7 +18,7 @@ const INVITED_USER = buildUser({
   invitePending: true,
 });
 
-async function openTeam(methodOverrides) {
+async function renderTeam(methodOverrides) {
   const {server, services} = await renderApp();
   const api = Object.assign(server.api, {
     fetchTeam: jest
@@ -34,20 +40,22 @@ function mockRefusal(code, status) {
 
 describe('the list', () => {
   test('shows a skeleton while loading', async () => {
-    await openTeam({fetchTeam: () => new Promise(() => {})});
+    await renderTeam({fetchTeam: () => new Promise(() => {})});
 
     expect(screen.getByLabelText('Loading the team')).toBeOnTheScreen();
   });
 
-  test('separates members from invited people', async () => {
-    await openTeam();
+  test('separates members from pending invites', async () => {
+    await renderTeam();
 
     expect(await screen.findByText('Members · 2')).toBeOnTheScreen();
     expect(screen.getByText('Invited · 1')).toBeOnTheScreen();
   });
 
   test('can be loaded again after a failure', async () => {
-    const {api} = await openTeam({fetchTeam: mockRefusal('unavailable', 503)});
+    const {api} = await renderTeam({
+      fetchTeam: mockRefusal('unavailable', 503),
+    });
     await screen.findByText("Couldn't load the team");
 
     api.fetchTeam.mockResolvedValue({members: [LEAD]});
@@ -56,29 +64,27 @@ describe('the list', () => {
     expect(await screen.findByText('Sam Okafor (you)')).toBeOnTheScreen();
   });
 
-  test('returns when the connection does', async () => {
-    const {services} = await openTeam();
-    await act(async () => services.network.setConnected(false));
+  test('loads again after reconnecting', async () => {
+    const {services} = await renderTeam();
+    await setConnected(services, false);
     await screen.findByText('Team needs a connection');
 
-    await act(async () => services.network.setConnected(true));
+    await setConnected(services, true);
 
     expect(await screen.findByText('Jo Berg')).toBeOnTheScreen();
   });
 
   test('closes when the user stops being a lead', async () => {
-    const {server} = await openTeam();
+    const {server} = await renderTeam();
     await screen.findByText('Jo Berg');
 
     await act(async () => server.putUser({...LEAD, role: 'installer'}));
 
-    expect(
-      await screen.findByRole('heading', {name: 'Account'}),
-    ).toBeOnTheScreen();
+    expect(await findHeading('Account')).toBeOnTheScreen();
   });
 
   test('returns to Sign in when the token is refused', async () => {
-    await openTeam({fetchTeam: mockRefusal('unauthorized', 401)});
+    await renderTeam({fetchTeam: mockRefusal('unauthorized', 401)});
 
     expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
   });
@@ -86,7 +92,7 @@ describe('the list', () => {
 
 describe('inviting', () => {
   test('sends the normalised email and the chosen role', async () => {
-    const {api} = await openTeam();
+    const {api} = await renderTeam();
     await pressButton('Invite a teammate');
 
     await fillField('Email', ' Kit@Northside.example ');
@@ -102,7 +108,7 @@ describe('inviting', () => {
   });
 
   test('explains an email that is in use', async () => {
-    await openTeam({inviteMember: mockRefusal('email_in_use', 409)});
+    await renderTeam({inviteMember: mockRefusal('email_in_use', 409)});
     await pressButton('Invite a teammate');
 
     await fillField('Email', 'jo@northside.example');
@@ -114,7 +120,7 @@ describe('inviting', () => {
   });
 
   test('keeps the typed email when the sheet is closed', async () => {
-    await openTeam();
+    await renderTeam();
     await pressButton('Invite a teammate');
     await fillField('Email', 'kit@northside.example');
 
@@ -127,7 +133,7 @@ describe('inviting', () => {
   });
 
   test('sends a pending invite again', async () => {
-    const {api} = await openTeam();
+    const {api} = await renderTeam();
     await pressButton('ana@northside.example, Installer');
 
     await pressButton('Send invite again');
@@ -143,7 +149,7 @@ describe('inviting', () => {
 
 describe('a member', () => {
   test('is made a lead after confirmation', async () => {
-    const {api} = await openTeam();
+    const {api} = await renderTeam();
     await pressButton('Jo Berg, Installer');
 
     await pressButton('Make lead');
@@ -158,7 +164,7 @@ describe('a member', () => {
   });
 
   test('who is the last lead cannot be demoted', async () => {
-    await openTeam({changeMemberRole: mockRefusal('last_lead', 409)});
+    await renderTeam({changeMemberRole: mockRefusal('last_lead', 409)});
     await pressButton('Sam Okafor (you), Lead');
 
     await pressButton('Make installer');
@@ -170,7 +176,7 @@ describe('a member', () => {
   });
 
   test('leaves the list after removal', async () => {
-    const {api} = await openTeam();
+    const {api} = await renderTeam();
     await pressButton('Jo Berg, Installer');
     api.fetchTeam.mockResolvedValue({members: [LEAD]});
 
@@ -185,7 +191,7 @@ describe('a member', () => {
   });
 
   test('stays when the removal is cancelled', async () => {
-    const {api} = await openTeam();
+    const {api} = await renderTeam();
     await pressButton('Jo Berg, Installer');
 
     await pressButton('Remove from team');

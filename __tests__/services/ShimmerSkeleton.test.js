@@ -7,7 +7,6 @@ import ShimmerSkeleton from '../../src/services/ShimmerSkeleton';
 const SHAPE_STYLES = [{height: 16, borderRadius: 8}, {width: 120}];
 
 function renderSkeleton() {
-  jest.useFakeTimers();
   render(
     <ShimmerSkeleton backgroundColor="#ECE8E3" highlightColor="#F6F4F1">
       <View style={SHAPE_STYLES} />

@@ -12,10 +12,6 @@ async function locatePhone() {
   return position;
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 test('returns the GPS fix with its accuracy', async () => {
   installNativeLocation({gpsFix: GPS_FIX, networkFix: NETWORK_FIX});
 

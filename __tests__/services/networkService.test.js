@@ -17,7 +17,6 @@ function emitNativeState(state) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   global.fetch = jest.fn();
 });
 

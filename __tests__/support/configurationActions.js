@@ -1,7 +1,6 @@
 import {navigateTo} from './renderApp';
-import {presentTag} from './setupActions';
 import {renderAppWithSite, SITE_ID} from './siteScenarios';
-import {fillField, pressButton} from './userActions';
+import {fillField, presentTag, pressButton} from './userActions';
 
 export function openEditor() {
   return navigateTo('EditConfiguration', {siteId: SITE_ID});

@@ -1,4 +1,4 @@
-import {act, render, screen} from '@testing-library/react-native';
+import {act, renderAsync, screen} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
 
 import App from '../../App';
@@ -8,12 +8,13 @@ import TabNavigator from '../../src/navigation/TabNavigator';
 import {createDatabase} from '../../src/store/persistence/createDatabase';
 import {createFakeApi} from './createFakeApi';
 import {LEAD} from './recordBuilders';
+import {findHeading, pressButton} from './userActions';
 
 /**
  * Creates an in-memory server that has accepted `items`, and the services of a
  * phone on which `user` is signed in. A null `user` leaves it signed out.
  */
-export async function createTestPhone({
+export async function createTestEnvironment({
   user = LEAD,
   items,
   services: serviceOverrides,
@@ -56,21 +57,27 @@ export function findTabBar() {
 }
 
 /**
- * Renders the app with createTestPhone's options, and waits for the tabs or,
+ * Renders the app with createTestEnvironment's options, and waits for the tabs or,
  * for a null `user`, for Sign in.
  */
 export async function renderApp(options = {}) {
-  const {server, services} = await createTestPhone(options);
-  render(<App services={services} />);
-  await (options.user === null
-    ? screen.findByRole('heading', {name: 'Sign in'})
-    : findTabBar());
+  const {server, services} = await createTestEnvironment(options);
+  await renderAsync(<App services={services} />);
+  await (options.user === null ? findHeading('Sign in') : findTabBar());
   return {server, services};
+}
+
+/** Renders the tabs while the first download is still in flight. */
+export async function renderAppDuringDownload() {
+  const {server, services} = await createTestEnvironment();
+  server.holdRequests('fetchChanges');
+  await renderAsync(<App services={services} />);
+  await pressButton('Continue while it downloads');
 }
 
 /** Stops a signed-in app and starts it again on the same `services`. */
 export async function restartApp(services) {
-  screen.unmount();
-  render(<App services={services} />);
+  await screen.unmountAsync();
+  await renderAsync(<App services={services} />);
   await findTabBar();
 }

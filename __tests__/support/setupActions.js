@@ -1,16 +1,6 @@
-import {act, screen} from '@testing-library/react-native';
-
 import {createFakePmu} from '../../dev/fakes/fakePmu';
 import {openTab, renderApp} from './renderApp';
-import {fillField, pressButton} from './userActions';
-
-export function findHeading(name) {
-  return screen.findByRole('heading', {name});
-}
-
-export async function presentTag(services, tag, tapOptions) {
-  await act(async () => services.nfc.presentTag(tag, tapOptions));
-}
+import {fillField, findHeading, presentTag, pressButton} from './userActions';
 
 export async function scanTag(services, tag, tapOptions) {
   await openTab('Scan');
@@ -48,9 +38,13 @@ export async function fillWizard(siteName) {
   await fillLimits();
 }
 
-/** The payloads of the items of `kind` that the phone has sent to `server`. */
-export function getSentPayloads(server, kind) {
-  return server.acceptedItems
-    .filter(item => item.kind === kind)
-    .map(item => item.payload);
+/** Like fillWizard, but chooses the existing customer `customerName`. */
+export async function fillWizardForCustomer(customerName) {
+  await pressButton('Next');
+  await pressButton('Choose customer');
+  await pressButton(new RegExp(`^${customerName},`));
+  await fillField('Site name', 'Orchard House');
+  await pressButton('Use the billing address');
+  await pressButton('Next');
+  await fillLimits();
 }

@@ -5,13 +5,22 @@ import {selectConfigurationBase} from '../../src/store/drafts/draftSelectors';
 import {commitOutboxItem} from '../../src/store/outbox/outboxThunks';
 import {createEditChange} from '../../src/store/pmu/configurationChanges';
 import {saveWithoutDevice, writeToPmu} from '../../src/store/pmu/writeThunks';
-import {buildApiError} from './createFakeApi';
 import {buildCustomerItem, buildSiteItem} from './recordBuilders';
 import {dispatchAction, getStore, navigateTo, renderApp} from './renderApp';
+import {setConnected} from './userActions';
 
 // Steps that arrange the state of site-1 in a rendered app.
 
 export const SITE_ID = 'site-1';
+
+export const CUSTOMER_ITEMS = [
+  buildCustomerItem(),
+  buildCustomerItem({
+    customerId: 'customer-2',
+    name: 'Mei Lin',
+    address: 'Orchard House',
+  }),
+];
 
 /** Renders the app with one customer, site-1 and any `laterItems`. */
 export function renderAppWithSite({site, laterItems = []} = {}) {
@@ -26,13 +35,29 @@ export async function renderSiteDetail(options) {
   return app;
 }
 
-export function setConnected({services}, isConnected) {
-  return act(async () => services.network.setConnected(isConnected));
+/** Opens Edit site on site-1, which has `siteFields`. */
+export async function renderEditSite(siteFields) {
+  const app = await renderApp({
+    items: [...CUSTOMER_ITEMS, buildSiteItem(siteFields)],
+  });
+  await navigateTo('EditSite', {siteId: SITE_ID});
+  return app;
 }
 
-/** Answers every outbox item with 409 `code`, until the result is called. */
-export function rejectChanges({server}, code) {
-  return server.failRequests('sendOutboxItem', buildApiError(code, 409));
+/** The PMU of site-1, at the version that the site has confirmed. */
+export function createSitePmu(pmuState) {
+  return createFakePmu({deviceVersion: 3, ...pmuState});
+}
+
+/** Without `confirmedDeviceVersion`, the teammate saves without the device. */
+export async function saveTeammateSettings(
+  server,
+  settings,
+  confirmedDeviceVersion,
+) {
+  await act(async () => {
+    server.changeConfiguration(SITE_ID, settings, confirmedDeviceVersion);
+  });
 }
 
 export function queueChange({kind, payload}) {
@@ -52,8 +77,8 @@ export function saveSettings(settings) {
   return dispatchAction(saveWithoutDevice(createChange(settings)));
 }
 
-export function writeSettings({services}, settings, tapOptions) {
-  services.nfc.presentTag(createFakePmu({deviceVersion: 3}), tapOptions);
+export function writeSettings(services, settings, tapOptions) {
+  services.nfc.presentTag(createSitePmu(), tapOptions);
   return dispatchAction(
     writeToPmu(createChange(settings), {
       signal: new AbortController().signal,
@@ -63,9 +88,9 @@ export function writeSettings({services}, settings, tapOptions) {
 }
 
 /** A teammate's grid limit of 5 kW reaches the server before this phone's 40 A. */
-export async function causeConflict(app) {
-  await setConnected(app, false);
+export async function causeConflict({server, services}) {
+  await setConnected(services, false);
   await saveSettings({maxLoadAmps: 40});
-  app.server.changeConfiguration(SITE_ID, {gridLimitKw: 5}, 4);
-  await setConnected(app, true);
+  await saveTeammateSettings(server, {gridLimitKw: 5}, 4);
+  await setConnected(services, true);
 }

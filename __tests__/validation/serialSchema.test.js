@@ -10,7 +10,7 @@ test.each([
   ['only spaces', '   ', "Enter the serial from the PMU's label"],
   ['65 characters', 'A'.repeat(65), 'Use at most 64 characters'],
   ['an en dash', 'PMU–7F21A9', 'Use only A–Z, digits and plain punctuation'],
-])('rejects a serial with %s', (description, serial, expectedMessage) => {
+])('rejects a serial with %s', (_description, serial, expectedMessage) => {
   const {error} = serialSchema.safeParse({serial});
 
   expect(error.issues[0].message).toBe(expectedMessage);

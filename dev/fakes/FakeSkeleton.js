@@ -20,7 +20,5 @@ function renderShapes(elements, backgroundColor) {
 }
 
 export default function FakeSkeleton({backgroundColor, children}) {
-  return (
-    <View testID="skeleton">{renderShapes(children, backgroundColor)}</View>
-  );
+  return <View>{renderShapes(children, backgroundColor)}</View>;
 }

@@ -1,8 +1,8 @@
 import {createEmitter} from './emitter';
 
-export function createFakeNetwork({isConnected = true} = {}) {
+export function createFakeNetwork() {
   const changes = createEmitter();
-  let connectivity = isConnected;
+  let connectivity = true;
 
   return {
     subscribe(listener) {

@@ -97,7 +97,6 @@ export function createFakeNfc() {
     clearTaps() {
       queuedTaps = [];
     },
-    isTapPaused: () => Boolean(openSession?.tap?.isPaused()),
     resumeTap: () => openSession?.tap?.resume(),
     /** Fails the waiting session, or else the next one. */
     failNextSession(code) {

@@ -4,7 +4,7 @@ import Ndef from 'react-native-nfc-manager/dist/ndef-lib';
 export const DEFAULT_CAPACITY_BYTES = 868;
 
 /** A passive tag: it stores an NDEF message and never changes it. */
-export function createFakeTag({records, isNdef = true}) {
+function createFakeTag({records, isNdef = true}) {
   let messageBytes = Ndef.encodeMessage(records);
 
   return {

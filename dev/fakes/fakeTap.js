@@ -38,7 +38,6 @@ export function createFakeTap(tag, {leavesAt, pausesAt} = {}) {
       await new Promise(resolve => {
         endPause = resolve;
       });
-      endPause = null;
     }
   }
 
@@ -91,7 +90,6 @@ export function createFakeTap(tag, {leavesAt, pausesAt} = {}) {
       disconnectionCode = code;
       endPause?.();
     },
-    isPaused: () => endPause !== null,
     resume() {
       hasPaused = true;
       endPause?.();

@@ -84,14 +84,14 @@ describe('copy settings', () => {
     }),
   });
 
-  async function openCopySheet() {
+  async function renderCopySheet() {
     await renderEditor({laterItems: [BAKERY_ITEM]});
     await pressButton('Copy settings from another site');
     return within(screen.getByLabelText('Copy settings'));
   }
 
   test('fills the form from the chosen site', async () => {
-    await openCopySheet();
+    await renderCopySheet();
 
     await pressButton(/^Harbour Bakery/);
 
@@ -100,14 +100,14 @@ describe('copy settings', () => {
   });
 
   test('omits the site being edited', async () => {
-    const sheet = await openCopySheet();
+    const sheet = await renderCopySheet();
 
     expect(sheet.getByText('Harbour Bakery')).toBeOnTheScreen();
-    expect(sheet.queryByText('Alder Lane garage')).toBeNull();
+    expect(sheet.queryByText('Alder Lane garage')).not.toBeOnTheScreen();
   });
 
   test('says when no site matches the search', async () => {
-    const sheet = await openCopySheet();
+    const sheet = await renderCopySheet();
 
     await fillField('Search sites', 'orchard');
 
@@ -117,6 +117,8 @@ describe('copy settings', () => {
   test('is not offered without another site', async () => {
     await renderEditor();
 
-    expect(screen.queryByText('Copy settings from another site')).toBeNull();
+    expect(
+      screen.queryByText('Copy settings from another site'),
+    ).not.toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {createFakePmu} from '../../../dev/fakes/fakePmu';
 import {
@@ -6,8 +6,9 @@ import {
   renderChangedEditor,
   renderEditor,
 } from '../../support/configurationActions';
-import {findHeading, presentTag} from '../../support/setupActions';
-import {pressButton} from '../../support/userActions';
+import {waitForAcceptedItems} from '../../support/serverActions';
+import {createSitePmu} from '../../support/siteScenarios';
+import {findHeading, presentTag, pressButton} from '../../support/userActions';
 
 /** A teammate applies the current settings, and this phone is not notified. */
 function confirmWithoutAnnouncement(server, confirmedDeviceVersion) {
@@ -26,7 +27,7 @@ function confirmWithoutAnnouncement(server, confirmedDeviceVersion) {
 describe('after an unconfirmed write', () => {
   async function renderUnconfirmedWrite(leavesAt) {
     const app = await renderChangedEditor();
-    const pmu = createFakePmu({deviceVersion: 3});
+    const pmu = createSitePmu();
     await applyLive(app.services, pmu, {leavesAt});
     await findHeading('The PMU did not confirm');
     return {...app, pmu};
@@ -41,9 +42,9 @@ describe('after an unconfirmed write', () => {
       await presentTag(services, pmu);
 
       await findHeading('Settings applied');
-      await waitFor(() =>
-        expect(server.records.configurations['site-1'].version).toBe(4),
-      );
+      expect(await waitForAcceptedItems(server)).toMatchObject([
+        {kind: 'saveConfiguration', payload: {fromVersion: 3}},
+      ]);
     },
   );
 
@@ -80,15 +81,23 @@ describe('after an unconfirmed write', () => {
 });
 
 describe('on an unexpected device version', () => {
-  test('shows both versions and writes nothing', async () => {
+  test('shows both versions', async () => {
+    const {services} = await renderChangedEditor();
+
+    await applyLive(services, createFakePmu({deviceVersion: 7}));
+
+    expect(
+      await screen.findByText(/version 7; this phone expected version 3/),
+    ).toBeOnTheScreen();
+  });
+
+  test('writes nothing without consent', async () => {
     const {services} = await renderChangedEditor();
     const pmu = createFakePmu({deviceVersion: 7});
 
     await applyLive(services, pmu);
 
-    expect(
-      await screen.findByText(/version 7; this phone expected version 3/),
-    ).toBeOnTheScreen();
+    await findHeading('The PMU has other settings');
     expect(pmu.getWriteCount()).toBe(0);
   });
 

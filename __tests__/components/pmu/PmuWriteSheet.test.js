@@ -1,17 +1,14 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
-import {createFakePmu} from '../../../dev/fakes/fakePmu';
 import {tokenRefused} from '../../../src/store/auth/authSlice';
 import {
   applyLive,
   renderChangedEditor,
 } from '../../support/configurationActions';
 import {dispatchAction} from '../../support/renderApp';
-import {findHeading, presentTag} from '../../support/setupActions';
-import {pressButton} from '../../support/userActions';
-
-const createSitePmu = () => createFakePmu({deviceVersion: 3});
+import {createSitePmu} from '../../support/siteScenarios';
+import {findHeading, presentTag, pressButton} from '../../support/userActions';
 
 test.each([
   ['write', 'Writing the settings…'],
@@ -75,13 +72,21 @@ test('writes once when Apply live is pressed twice', async () => {
   expect(services.nfc.isSessionOpen()).toBe(false);
 });
 
-test('ends the NFC request on Cancel and keeps the form', async () => {
+test('ends the NFC request on Cancel', async () => {
   const {services} = await renderChangedEditor();
   await pressButton('Apply live');
 
   await pressButton('Cancel');
 
   expect(services.nfc.isSessionOpen()).toBe(false);
+});
+
+test('keeps the form on Cancel', async () => {
+  await renderChangedEditor();
+  await pressButton('Apply live');
+
+  await pressButton('Cancel');
+
   expect(screen.getByLabelText('Max load')).toHaveDisplayValue('40');
 });
 

@@ -6,10 +6,8 @@ const CLEANUP_MS = 20000;
 
 export const waitForCleanup = () => jest.advanceTimersByTimeAsync(CLEANUP_MS);
 
-/** The real NFC service on a simulated native module, under fake timers. */
+/** The real NFC service on a simulated native module. */
 export function setUpNfcService(nativeOptions) {
-  jest.useFakeTimers();
-  jest.clearAllTimers();
   const nativeNfc = installNativeNfc(nativeOptions);
   const nfc = createNfcService();
 

@@ -1,6 +1,6 @@
 import Ndef from 'react-native-nfc-manager/dist/ndef-lib';
 
-import {createFakePmu} from '../../dev/fakes/fakePmu';
+import {createFakePmu} from '../../../dev/fakes/fakePmu';
 
 const SETTINGS = {
   maxLoadAmps: 40,

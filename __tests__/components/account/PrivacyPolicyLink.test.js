@@ -1,10 +1,10 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 
-import {createFakeServices} from '../../dev/fakes/fakeServices';
-import PrivacyPolicyLink from '../../src/components/account/PrivacyPolicyLink';
-import AppThemeProvider from '../../src/components/AppThemeProvider';
-import ToastHost from '../../src/components/ToastHost';
-import {ServicesContext} from '../../src/hooks/useServices';
+import {createFakeServices} from '../../../dev/fakes/fakeServices';
+import PrivacyPolicyLink from '../../../src/components/account/PrivacyPolicyLink';
+import AppThemeProvider from '../../../src/components/AppThemeProvider';
+import ToastHost from '../../../src/components/ToastHost';
+import {ServicesContext} from '../../../src/hooks/useServices';
 
 function renderLink(privacyPolicyUrl) {
   const services = {...createFakeServices(), appConfig: {privacyPolicyUrl}};

@@ -1,8 +1,8 @@
-import {createFakePmu} from '../../dev/fakes/fakePmu';
+import {createFakePmu} from '../../../dev/fakes/fakePmu';
 import {
   setUpNfcService,
   waitForCleanup,
-} from '../support/native/setUpNfcService';
+} from '../../support/native/setUpNfcService';
 
 const createPmu = () => createFakePmu({id: '04A1'});
 

@@ -1,29 +1,27 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {createFakePmu} from '../../../dev/fakes/fakePmu';
-import {storeConfigurationDraft} from '../../../src/store/drafts/draftThunks';
-import {replacePmu, updateSite} from '../../../src/store/sites/siteThunks';
-import {syncRequested} from '../../../src/store/sync/syncSlice';
-import {toConfigurationValues} from '../../../src/validation/configurationValues';
-import {buildCustomerItem, buildSiteItem} from '../../support/recordBuilders';
-import {dispatchAction, navigateTo, renderApp} from '../../support/renderApp';
+import {storeConfigurationDraft} from '../../src/store/drafts/draftThunks';
+import {replacePmu, updateSite} from '../../src/store/sites/siteThunks';
+import {syncRequested} from '../../src/store/sync/syncSlice';
+import {toConfigurationValues} from '../../src/validation/configurationValues';
+import {buildCustomerItem, buildSiteItem} from '../support/recordBuilders';
+import {dispatchAction, navigateTo, renderApp} from '../support/renderApp';
+import {rejectChanges} from '../support/serverActions';
 import {
   causeConflict,
+  createSitePmu,
   getConfigurationBase,
   queueChange,
-  rejectChanges,
   renderSiteDetail,
-  setConnected,
+  saveTeammateSettings,
   SITE_ID,
   writeSettings,
-} from '../../support/siteScenarios';
-import {pressButton} from '../../support/userActions';
+} from '../support/siteScenarios';
+import {pressButton, queryButton, setConnected} from '../support/userActions';
 
 const INCREASE_LABEL = 'Max load increased from 32 A to 40 A';
 
-const queryButton = name => screen.queryByRole('button', {name});
-
-it('names the version of a Synced site', async () => {
+test('names the version of a Synced site', async () => {
   await renderSiteDetail();
 
   expect(
@@ -31,8 +29,9 @@ it('names the version of a Synced site', async () => {
   ).toBeOnTheScreen();
 });
 
-it('leads from Pending to the pending changes', async () => {
-  await setConnected(await renderSiteDetail(), false);
+test('leads from Pending to the pending changes', async () => {
+  const {services} = await renderSiteDetail();
+  await setConnected(services, false);
   await dispatchAction(updateSite(SITE_ID, {name: 'Alder Lane barn'}));
 
   await pressButton('Pending, 1 change waiting to sync');
@@ -45,23 +44,21 @@ it('leads from Pending to the pending changes', async () => {
 describe('Pending device', () => {
   async function renderTeammateChange() {
     const app = await renderSiteDetail();
-    await act(async () =>
-      app.server.changeConfiguration(SITE_ID, {maxLoadAmps: 40}),
-    );
+    await saveTeammateSettings(app.server, {maxLoadAmps: 40});
     await screen.findByText('Pending device');
     return app;
   }
 
-  it('shows what is waiting, from whom and since when', async () => {
+  test('shows what is waiting, from whom and since when', async () => {
     await renderTeammateChange();
 
     expect(screen.getByLabelText(INCREASE_LABEL)).toBeOnTheScreen();
     expect(screen.getByText(/^Saved by Jo Berg, today at/)).toBeOnTheScreen();
   });
 
-  it('writes the waiting settings to the PMU', async () => {
+  test('writes the waiting settings to the PMU', async () => {
     const {services} = await renderTeammateChange();
-    const pmu = createFakePmu({deviceVersion: 3});
+    const pmu = createSitePmu();
     services.nfc.presentTag(pmu);
 
     await pressButton('Apply to PMU');
@@ -70,10 +67,14 @@ describe('Pending device', () => {
     expect(pmu.getSettings()).toMatchObject({maxLoadAmps: 40});
   });
 
-  it('claims no settings after an unconfirmed write', async () => {
+  test('claims no settings after an unconfirmed write', async () => {
     const app = await renderSiteDetail();
 
-    await writeSettings(app, {maxLoadAmps: 40}, {leavesAt: 'reconnect'});
+    await writeSettings(
+      app.services,
+      {maxLoadAmps: 40},
+      {leavesAt: 'reconnect'},
+    );
 
     expect(
       screen.getByText('The settings on the PMU are not confirmed'),
@@ -81,7 +82,7 @@ describe('Pending device', () => {
     expect(screen.getByText(/^The last write/)).toBeOnTheScreen();
   });
 
-  it('says that a replacement PMU needs the settings', async () => {
+  test('says that a replacement PMU needs the settings', async () => {
     await renderSiteDetail();
 
     await dispatchAction(
@@ -99,24 +100,24 @@ describe('Pending device', () => {
 describe('a change that is out of retries', () => {
   async function renderFailedChange() {
     const {server} = await renderSiteDetail();
-    const restoreServer = server.failRequests('sendOutboxItem');
+    const restoreRequests = server.failRequests('sendOutboxItem');
     await dispatchAction(updateSite(SITE_ID, {name: 'Alder Lane barn'}));
     for (let retryCount = 0; retryCount < 5; retryCount += 1) {
       await dispatchAction(syncRequested());
     }
-    return {restoreServer};
+    return {restoreRequests};
   }
 
-  it('is shown as Failed with the reason', async () => {
+  test('is shown as Failed with the reason', async () => {
     await renderFailedChange();
 
     expect(screen.getByText('Failed')).toBeOnTheScreen();
     expect(screen.getByText("Can't reach the server")).toBeOnTheScreen();
   });
 
-  it('syncs on Retry', async () => {
-    const {restoreServer} = await renderFailedChange();
-    restoreServer();
+  test('syncs on Retry', async () => {
+    const {restoreRequests} = await renderFailedChange();
+    restoreRequests();
 
     await pressButton('Retry');
 
@@ -127,14 +128,14 @@ describe('a change that is out of retries', () => {
 describe('a rejected new site', () => {
   async function renderRejectedSetup(site) {
     const app = await renderApp({items: [buildCustomerItem()]});
-    const acceptChanges = rejectChanges(app, 'serial_in_use');
+    const acceptChanges = rejectChanges(app.server, 'serial_in_use');
     await queueChange(buildSiteItem(site));
     await navigateTo('SiteDetail', {siteId: SITE_ID});
     await screen.findByText('Failed');
     return {acceptChanges};
   }
 
-  it('shows the reason', async () => {
+  test('shows the reason', async () => {
     await renderRejectedSetup();
 
     expect(
@@ -142,7 +143,7 @@ describe('a rejected new site', () => {
     ).toBeOnTheScreen();
   });
 
-  it('offers Fix and no way to write to the PMU', async () => {
+  test('offers Fix and no way to write to the PMU', async () => {
     await renderRejectedSetup({confirmedDeviceVersion: undefined});
 
     expect(queryButton('Fix')).toBeOnTheScreen();
@@ -150,7 +151,7 @@ describe('a rejected new site', () => {
     expect(queryButton('Edit configuration')).not.toBeOnTheScreen();
   });
 
-  it('syncs on Retry once the serial is free', async () => {
+  test('syncs on Retry once the serial is free', async () => {
     const {acceptChanges} = await renderRejectedSetup();
     acceptChanges();
 
@@ -159,7 +160,7 @@ describe('a rejected new site', () => {
     expect(await screen.findByText('Synced')).toBeOnTheScreen();
   });
 
-  it('is gone after Discard', async () => {
+  test('is gone after Discard', async () => {
     await renderRejectedSetup();
 
     await pressButton('Discard');
@@ -172,7 +173,7 @@ describe('a rejected new site', () => {
 });
 
 describe('a conflict', () => {
-  it('is shown as Failed with the draft', async () => {
+  test('is shown as Failed with the draft', async () => {
     await causeConflict(await renderSiteDetail());
 
     expect(
@@ -182,7 +183,7 @@ describe('a conflict', () => {
     expect(screen.getByLabelText(INCREASE_LABEL)).toBeOnTheScreen();
   });
 
-  it('opens the draft for review', async () => {
+  test('opens the draft for review', async () => {
     await causeConflict(await renderSiteDetail());
 
     await pressButton('Review draft');
@@ -190,7 +191,7 @@ describe('a conflict', () => {
     expect(await screen.findByLabelText('Max load')).toHaveDisplayValue('40');
   });
 
-  it('is resolved by discarding the draft', async () => {
+  test('is resolved by discarding the draft', async () => {
     await causeConflict(await renderSiteDetail());
 
     await pressButton('Discard draft');
@@ -207,7 +208,7 @@ describe('an unsaved draft', () => {
     return dispatchAction(storeConfigurationDraft({base, values}));
   }
 
-  it('is shown with its changes', async () => {
+  test('is shown with its changes', async () => {
     await renderSiteDetail();
 
     await storeDraft({maxLoadAmps: '40'});
@@ -216,7 +217,7 @@ describe('an unsaved draft', () => {
     expect(screen.getByLabelText(INCREASE_LABEL)).toBeOnTheScreen();
   });
 
-  it('opens in Edit configuration on Resume', async () => {
+  test('opens in Edit configuration on Resume', async () => {
     await renderSiteDetail();
     await storeDraft({maxLoadAmps: '40'});
 
@@ -225,7 +226,7 @@ describe('an unsaved draft', () => {
     expect(await screen.findByLabelText('Max load')).toHaveDisplayValue('40');
   });
 
-  it('is shown while a typed value is invalid', async () => {
+  test('is shown while a typed value is invalid', async () => {
     await renderSiteDetail();
 
     await storeDraft({gridLimitKw: '7x'});

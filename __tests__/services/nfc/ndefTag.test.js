@@ -1,10 +1,10 @@
-import {createFakePmu} from '../../dev/fakes/fakePmu';
+import {createFakePmu} from '../../../dev/fakes/fakePmu';
 import {
   createBlankTag,
   createNonNdefTag,
   createTextTag,
-} from '../../dev/fakes/fakeTags';
-import {setUpNfcService} from '../support/native/setUpNfcService';
+} from '../../../dev/fakes/fakeTags';
+import {setUpNfcService} from '../../support/native/setUpNfcService';
 
 const MESSAGE_BYTES = createTextTag('B').readMessage();
 

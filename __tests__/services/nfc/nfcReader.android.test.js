@@ -1,12 +1,18 @@
 import {createFakePmu} from '../../../dev/fakes/fakePmu';
-import {setUpNfcService, waitForCleanup} from '../../support/native/setUpNfcService';
+import {
+  setUpNfcService,
+  waitForCleanup,
+} from '../../support/native/setUpNfcService';
 
 test('waits for a tag in reader mode, with the A, B, F and V flags', async () => {
   const {nativeNfc, startWaitingSession} = setUpNfcService();
 
   await startWaitingSession();
 
-  expect(nativeNfc.getRegistration()).toMatchObject({isReaderModeEnabled: true, readerModeFlags: 0b1111});
+  expect(nativeNfc.getRegistration()).toMatchObject({
+    isReaderModeEnabled: true,
+    readerModeFlags: 0b1111,
+  });
 });
 
 test('leaves reader mode 5 s after a session', async () => {

@@ -1,23 +1,22 @@
 import {screen} from '@testing-library/react-native';
 
-import {createFakePmu} from '../../../dev/fakes/fakePmu';
-import {buildReading} from '../../support/recordBuilders';
-import {renderSiteDetail} from '../../support/siteScenarios';
-import {pressButton} from '../../support/userActions';
+import {buildReading} from '../support/recordBuilders';
+import {createSitePmu, renderSiteDetail} from '../support/siteScenarios';
+import {pressButton} from '../support/userActions';
 
 async function readPmu({services}, pmuOptions) {
-  services.nfc.presentTag(createFakePmu({deviceVersion: 3, ...pmuOptions}));
+  services.nfc.presentTag(createSitePmu(pmuOptions));
   await pressButton('Read PMU');
 }
 
-it('shows the settings that the PMU confirmed', async () => {
+test('shows the settings that the PMU confirmed', async () => {
   await renderSiteDetail();
 
   expect(screen.getByText('Settings confirmed on the PMU')).toBeOnTheScreen();
   expect(screen.getByText('32 A')).toBeOnTheScreen();
 });
 
-it('shows the time and firmware of a new reading', async () => {
+test('shows the time and firmware of a new reading', async () => {
   const app = await renderSiteDetail();
 
   await readPmu(app, {firmware: '2.5.0'});
@@ -27,7 +26,7 @@ it('shows the time and firmware of a new reading', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows a new reading in colour', async () => {
+test('shows a new reading in colour', async () => {
   const app = await renderSiteDetail();
 
   await readPmu(app);
@@ -36,13 +35,13 @@ it('shows a new reading in colour', async () => {
   expect(screen.getByText('OK')).toHaveStyle({color: '#166B3F'});
 });
 
-it('shows a reading older than a day without colour', async () => {
+test('shows a reading older than a day without colour', async () => {
   await renderSiteDetail();
 
   expect(screen.getByText('OK')).toHaveStyle({color: '#6B635B'});
 });
 
-it("refuses to read another site's PMU", async () => {
+test("refuses to read another site's PMU", async () => {
   const app = await renderSiteDetail();
 
   await readPmu(app, {serial: 'PMU-31C0D4'});
@@ -52,19 +51,19 @@ it("refuses to read another site's PMU", async () => {
   ).toBeOnTheScreen();
 });
 
-it('explains a fault', async () => {
+test('explains a fault', async () => {
   await renderSiteDetail({site: {reading: buildReading({status: 'fault'})}});
 
   expect(screen.getByText('The PMU reported a fault')).toBeOnTheScreen();
 });
 
-it('shows a missing firmware as Unknown', async () => {
+test('shows a missing firmware as Unknown', async () => {
   await renderSiteDetail({site: {reading: buildReading({firmware: null})}});
 
   expect(screen.getByText(/Firmware Unknown$/)).toBeOnTheScreen();
 });
 
-it('says that a typed serial was never read', async () => {
+test('says that a typed serial was never read', async () => {
   await renderSiteDetail({
     site: {reading: undefined, confirmedDeviceVersion: undefined},
   });
@@ -72,7 +71,7 @@ it('says that a typed serial was never read', async () => {
   expect(screen.getByText('This PMU has not been read yet')).toBeOnTheScreen();
 });
 
-it('offers to apply the settings again after reading a reset PMU', async () => {
+test('offers to apply the settings again after reading a reset PMU', async () => {
   const app = await renderSiteDetail();
 
   await readPmu(app, {deviceVersion: 0});

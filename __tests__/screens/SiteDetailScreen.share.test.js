@@ -1,13 +1,13 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
+import {acceptTeammateItem} from '../support/serverActions';
 import {
   renderSiteDetail,
   saveSettings,
-  setConnected,
   SITE_ID,
   writeSettings,
-} from '../../support/siteScenarios';
-import {pressButton} from '../../support/userActions';
+} from '../support/siteScenarios';
+import {pressButton, setConnected} from '../support/userActions';
 
 async function shareRecord({services: {sharing}}) {
   await pressButton('Share setup record');
@@ -15,7 +15,7 @@ async function shareRecord({services: {sharing}}) {
   return sharing.getSharedTexts()[0].message;
 }
 
-it('shares the site, its PMU and the confirmed settings', async () => {
+test('shares the site, its PMU and the confirmed settings', async () => {
   const message = await shareRecord(await renderSiteDetail());
 
   expect(message.split('\n')).toEqual([
@@ -34,12 +34,11 @@ it('shares the site, its PMU and the confirmed settings', async () => {
     'Grid limit: 7.2 kW',
     'Backup reserve: 20 %',
     'Tariff: Flat',
-    // The day and the time depend on the machine's time zone.
-    expect.stringMatching(/^Applied by Sam Okafor on 1[23] November 2026 at /),
+    'Applied by Sam Okafor on 12 November 2026 at 16:30',
   ]);
 });
 
-it('marks waiting settings as not confirmed', async () => {
+test('marks waiting settings as not confirmed', async () => {
   const app = await renderSiteDetail();
   await saveSettings({maxLoadAmps: 40});
 
@@ -51,9 +50,9 @@ it('marks waiting settings as not confirmed', async () => {
   );
 });
 
-it('calls no settings confirmed after an unconfirmed write', async () => {
+test('marks all settings as not confirmed after an unconfirmed write', async () => {
   const app = await renderSiteDetail();
-  await writeSettings(app, {maxLoadAmps: 40}, {leavesAt: 'reconnect'});
+  await writeSettings(app.services, {maxLoadAmps: 40}, {leavesAt: 'reconnect'});
 
   const message = await shareRecord(app);
 
@@ -62,17 +61,17 @@ it('calls no settings confirmed after an unconfirmed write', async () => {
   ]);
 });
 
-it('includes settings that were applied offline', async () => {
+test('includes settings that were applied offline', async () => {
   const app = await renderSiteDetail();
-  await setConnected(app, false);
-  await writeSettings(app, {maxLoadAmps: 40});
+  await setConnected(app.services, false);
+  await writeSettings(app.services, {maxLoadAmps: 40});
 
   const message = await shareRecord(app);
 
   expect(message).toContain('Version 4, confirmed on the PMU\nMax load: 40 A');
 });
 
-it('names the installer who made the tap, not the one who saved', async () => {
+test('names the installer who made the tap, not the one who saved', async () => {
   const app = await renderSiteDetail({
     site: {confirmedDeviceVersion: undefined},
   });
@@ -82,14 +81,12 @@ it('names the installer who made the tap, not the one who saved', async () => {
     baseConfigurationId: app.server.records.configurations[SITE_ID].id,
     confirmedDeviceVersion: 4,
   };
-  await act(async () =>
-    app.server.acceptItem({kind: 'confirmConfiguration', payload}),
-  );
+  await acceptTeammateItem(app.server, {kind: 'confirmConfiguration', payload});
 
   expect(await shareRecord(app)).toContain('Applied by Jo Berg');
 });
 
-it('reports a history that cannot be read', async () => {
+test('reports a history that cannot be read', async () => {
   const {services} = await renderSiteDetail();
   services.storage.setReadsFailing(true);
 

@@ -1,15 +1,14 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, renderAsync, screen} from '@testing-library/react-native';
 import {NativeModules} from 'react-native';
 
-import {createMapService} from '../../src/services/map/mapService';
+import {createMapService} from '../../../src/services/map/mapService';
 
 const {RNMBXModule} = NativeModules;
 const BRISTOL_PIN = {id: 'a', kind: 'site', lat: 51.45, lng: -2.59};
 const BATH_PIN = {id: 'b', kind: 'customer', lat: 51.38, lng: -2.36};
 
 async function mountMap({MapView}, props) {
-  render(<MapView pins={[BRISTOL_PIN]} isDark={false} {...props} />);
-  await act(async () => {});
+  await renderAsync(<MapView pins={[BRISTOL_PIN]} isDark={false} {...props} />);
 }
 
 async function renderMap(props) {
@@ -22,10 +21,6 @@ async function renderMap(props) {
 const getNativeProps = name => screen.root.findByType(name).props;
 const getCoordinates = geoJson =>
   JSON.parse(geoJson).features.map(feature => feature.geometry.coordinates);
-
-beforeEach(() => {
-  jest.clearAllMocks();
-});
 
 test('is not configured without a token', () => {
   expect(createMapService('').isConfigured).toBe(false);

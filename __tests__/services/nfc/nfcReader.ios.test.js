@@ -1,14 +1,19 @@
 import {createFakePmu} from '../../../dev/fakes/fakePmu';
 import {createNonNdefTag} from '../../../dev/fakes/fakeTags';
 import {CORE_NFC_ERRORS} from '../../support/native/nativeNfc';
-import {setUpNfcService, waitForCleanup} from '../../support/native/setUpNfcService';
+import {
+  setUpNfcService,
+  waitForCleanup,
+} from '../../support/native/setUpNfcService';
 
 test('shows the prompt in the system sheet', async () => {
   const {nativeNfc, startWaitingSession} = setUpNfcService();
 
   await startWaitingSession();
 
-  expect(nativeNfc.getSheets()).toEqual([{icon: 'scanning', text: 'Hold phone near the PMU'}]);
+  expect(nativeNfc.getSheets()).toEqual([
+    {icon: 'scanning', text: 'Hold phone near the PMU'},
+  ]);
 });
 
 test('ends the sheet with a tick and the last prompt', async () => {
@@ -16,7 +21,9 @@ test('ends the sheet with a tick and the last prompt', async () => {
 
   await tapTag(createFakePmu(), tag => tag.setPrompt('Settings confirmed'));
 
-  expect(nativeNfc.getSheets()).toEqual([{icon: 'tick', text: 'Settings confirmed'}]);
+  expect(nativeNfc.getSheets()).toEqual([
+    {icon: 'tick', text: 'Settings confirmed'},
+  ]);
 });
 
 test("ends the sheet with the description of the callback's error", async () => {
@@ -24,7 +31,9 @@ test("ends the sheet with the description of the callback's error", async () => 
 
   await tapTag(createFakePmu(), () => Promise.reject(new Error('Wrong PMU')));
 
-  expect(nativeNfc.getSheets()).toEqual([{icon: 'error', text: 'Failed: Wrong PMU'}]);
+  expect(nativeNfc.getSheets()).toEqual([
+    {icon: 'error', text: 'Failed: Wrong PMU'},
+  ]);
 });
 
 test('ends the sheet with an error for a tag without NDEF support', async () => {
@@ -32,7 +41,9 @@ test('ends the sheet with an error for a tag without NDEF support', async () => 
 
   await tapTag(createNonNdefTag());
 
-  expect(nativeNfc.getSheets()).toEqual([{icon: 'error', text: 'Failed: notNdef'}]);
+  expect(nativeNfc.getSheets()).toEqual([
+    {icon: 'error', text: 'Failed: notNdef'},
+  ]);
 });
 
 test.each([

@@ -1,21 +1,21 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {openEditSite} from '../support/openEditSite';
-import {pressButton} from '../support/userActions';
-import {waitForAcceptedItems} from '../support/waitForAcceptedItems';
+import {waitForAcceptedItems} from '../../support/serverActions';
+import {renderEditSite} from '../../support/siteScenarios';
+import {pressButton} from '../../support/userActions';
 
 const PIN = {lat: 51.4545, lng: -2.6};
 
 const requestLocation = () => pressButton(/^Use my location/);
 
 test('does not ask for the location when the form opens', async () => {
-  const {services} = await openEditSite();
+  const {services} = await renderEditSite();
 
   expect(services.location.getRequestCount()).toBe(0);
 });
 
 test('shows progress while it waits for a fix', async () => {
-  const {services} = await openEditSite();
+  const {services} = await renderEditSite();
   services.location.getCurrentPosition = () => new Promise(() => {});
 
   fireEvent.press(screen.getByRole('button', {name: /^Use my location/}));
@@ -29,7 +29,7 @@ test.each([
 ])(
   'describes an accuracy of %d m as "%s"',
   async (accuracyMeters, expectedText) => {
-    const {services} = await openEditSite();
+    const {services} = await renderEditSite();
     services.location.setPosition({...PIN, accuracyMeters});
 
     await requestLocation();
@@ -39,7 +39,7 @@ test.each([
 );
 
 test('sends both coordinates when only one changed', async () => {
-  const {server} = await openEditSite(PIN);
+  const {server} = await renderEditSite(PIN);
 
   await requestLocation();
   await pressButton('Save');
@@ -49,7 +49,7 @@ test('sends both coordinates when only one changed', async () => {
 });
 
 test('clears the coordinates of a removed pin', async () => {
-  const {server} = await openEditSite(PIN);
+  const {server} = await renderEditSite(PIN);
 
   await pressButton('Remove pin');
   await pressButton('Save');
@@ -61,7 +61,7 @@ test('clears the coordinates of a removed pin', async () => {
 test.each(['denied', 'blocked', 'timedOut', 'unavailable'])(
   'offers typing the address when the status is %s',
   async status => {
-    const {services} = await openEditSite();
+    const {services} = await renderEditSite();
     services.location.setStatus(status);
 
     await requestLocation();
@@ -73,7 +73,7 @@ test.each(['denied', 'blocked', 'timedOut', 'unavailable'])(
 );
 
 test('keeps the saved pin when locating fails', async () => {
-  const {services} = await openEditSite(PIN);
+  const {services} = await renderEditSite(PIN);
   services.location.setStatus('timedOut');
 
   await requestLocation();
@@ -82,7 +82,7 @@ test('keeps the saved pin when locating fails', async () => {
 });
 
 test('opens Settings when the permission is blocked', async () => {
-  const {services} = await openEditSite();
+  const {services} = await renderEditSite();
   services.location.setStatus('blocked');
   await requestLocation();
 

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
-import {renderSiteDetail} from '../../support/siteScenarios';
-import {pressButton} from '../../support/userActions';
+import {renderSiteDetail} from '../support/siteScenarios';
+import {findHeading, pressButton} from '../support/userActions';
 
-it.each([
+test.each([
   ['Edit site', 'Edit site'],
   ['Edit configuration', 'Edit configuration'],
   ['History', /^History/],
@@ -14,18 +14,24 @@ it.each([
 
   await pressButton(buttonName);
 
-  expect(
-    await screen.findByRole('heading', {name: expectedHeading}),
-  ).toBeOnTheScreen();
+  expect(await findHeading(expectedHeading)).toBeOnTheScreen();
 });
 
-it('pins a site at coordinates 0, 0', async () => {
+test('pins a site at coordinates 0, 0', async () => {
   await renderSiteDetail({site: {lat: 0, lng: 0}});
 
   expect(screen.getByRole('img', {name: 'Map with 1 pin'})).toBeOnTheScreen();
 });
 
-it('shows No location for a site without coordinates', async () => {
+test('copies the serial when it is pressed', async () => {
+  const {services} = await renderSiteDetail();
+
+  await pressButton('Copy serial PMU-7F21A9');
+
+  expect(services.clipboard.getCopiedTexts()).toEqual(['PMU-7F21A9']);
+});
+
+test('shows No location for a site without coordinates', async () => {
   await renderSiteDetail();
 
   expect(screen.getByText('No location')).toBeOnTheScreen();

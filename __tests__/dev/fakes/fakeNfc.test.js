@@ -1,5 +1,5 @@
-import {createFakeNfc} from '../../dev/fakes/fakeNfc';
-import {createNonNdefTag, createTextTag} from '../../dev/fakes/fakeTags';
+import {createFakeNfc} from '../../../dev/fakes/fakeNfc';
+import {createNonNdefTag, createTextTag} from '../../../dev/fakes/fakeTags';
 
 const OLD_MESSAGE = createTextTag('old').readMessage();
 const NEW_MESSAGE = createTextTag('new').readMessage();

@@ -1,5 +1,5 @@
-import {createFakeNetwork} from '../../dev/fakes/fakeNetwork';
-import {createFakeTransport} from '../../dev/fakes/fakeTransport';
+import {createFakeNetwork} from '../../../dev/fakes/fakeNetwork';
+import {createFakeTransport} from '../../../dev/fakes/fakeTransport';
 
 const ENDPOINT_URL = 'http://127.0.0.1/sync';
 

@@ -1,9 +1,12 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {openEditSite} from '../support/openEditSite';
-import {navigateTo, renderApp, restartApp} from '../support/renderApp';
-import {fillField, pressButton} from '../support/userActions';
-import {waitForAcceptedItems} from '../support/waitForAcceptedItems';
+import {navigateTo, renderApp, restartApp} from '../../support/renderApp';
+import {
+  acceptTeammateItem,
+  waitForAcceptedItems,
+} from '../../support/serverActions';
+import {renderEditSite} from '../../support/siteScenarios';
+import {fillField, pressButton} from '../../support/userActions';
 
 async function chooseMeiLin() {
   await pressButton(/^Change customer/);
@@ -12,7 +15,7 @@ async function chooseMeiLin() {
 }
 
 test('reassigns the site to the picked customer', async () => {
-  const {server} = await openEditSite();
+  const {server} = await renderEditSite();
 
   await chooseMeiLin();
   await pressButton('Save');
@@ -23,7 +26,7 @@ test('reassigns the site to the picked customer', async () => {
 });
 
 test('creates an inline customer only when the site is saved', async () => {
-  const {server} = await openEditSite();
+  const {server} = await renderEditSite();
   await pressButton('New customer');
   await fillField('Customer name', 'Amina Hassan');
   await fillField('Billing address', '52 Greenbank Road');
@@ -37,18 +40,18 @@ test('creates an inline customer only when the site is saved', async () => {
 });
 
 test("shows an inline customer's errors on its own fields", async () => {
-  await openEditSite();
+  await renderEditSite();
   await pressButton('New customer');
 
   await pressButton('Save');
 
   expect(
-    await screen.findByText("Enter the customer's name"),
-  ).toBeOnTheScreen();
+    await screen.findByHintText("Enter the customer's name"),
+  ).toHaveAccessibleName('Customer name');
 });
 
-test('keeps a half-typed customer over Cancel', async () => {
-  await openEditSite();
+test('keeps a half-typed customer after Cancel', async () => {
+  await renderEditSite();
   await pressButton('New customer');
   await fillField('Customer name', 'Amina');
 
@@ -59,7 +62,7 @@ test('keeps a half-typed customer over Cancel', async () => {
 });
 
 test('chooses the existing customer in place of a duplicate', async () => {
-  await openEditSite();
+  await renderEditSite();
   await pressButton('New customer');
   await fillField('Customer name', 'Lin Mei');
 
@@ -71,22 +74,20 @@ test('chooses the existing customer in place of a duplicate', async () => {
 });
 
 test('asks for another customer when a teammate deletes the chosen one', async () => {
-  const {server} = await openEditSite();
+  const {server} = await renderEditSite();
   await chooseMeiLin();
 
-  await act(async () =>
-    server.acceptItem({
-      kind: 'deleteCustomer',
-      payload: {customerId: 'customer-2'},
-    }),
-  );
+  await acceptTeammateItem(server, {
+    kind: 'deleteCustomer',
+    payload: {customerId: 'customer-2'},
+  });
 
   expect(
     await screen.findByText('Mei Lin was deleted. Choose another customer.'),
   ).toBeOnTheScreen();
 });
 
-test("keeps a half-typed customer in the wizard's draft over a restart", async () => {
+test("keeps a half-typed customer in the wizard's draft after a restart", async () => {
   const device = {serial: 'PMU-C41D07', reading: null};
   const {services} = await renderApp();
   await navigateTo('NewSetup', {device});

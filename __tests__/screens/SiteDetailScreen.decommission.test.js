@@ -1,32 +1,32 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {buildReading, buildSiteItem} from '../../support/recordBuilders';
-import {renderSiteDetail, SITE_ID} from '../../support/siteScenarios';
-import {fillField, pressButton} from '../../support/userActions';
+import {buildReading, buildSiteItem} from '../support/recordBuilders';
+import {renderSiteDetail, SITE_ID} from '../support/siteScenarios';
+import {fillField, pressButton} from '../support/userActions';
 
 const NOTE_LABEL = 'Note (optional)';
 
 describe('the dialog', () => {
-  async function openDialog(note) {
+  async function renderDialog(note) {
     const app = await renderSiteDetail();
     await pressButton('Mark decommissioned');
     await fillField(NOTE_LABEL, note);
     return app;
   }
 
-  it('says that the PMU is not switched off or reset', async () => {
-    await openDialog('');
+  test('says that the PMU is not switched off or reset', async () => {
+    await renderDialog('');
 
     expect(
       screen.getByText('This does not switch off or reset the PMU.'),
     ).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [' Garage demolished ', {siteId: 'site-1', note: 'Garage demolished'}],
     ['  ', {siteId: 'site-1'}],
   ])('sends the note %p trimmed', async (note, expectedPayload) => {
-    const {server} = await openDialog(note);
+    const {server} = await renderDialog(note);
 
     await pressButton('Decommission');
 
@@ -35,8 +35,8 @@ describe('the dialog', () => {
     );
   });
 
-  it('refuses a note over 500 characters', async () => {
-    const {server} = await openDialog('x'.repeat(501));
+  test('refuses a note over 500 characters', async () => {
+    const {server} = await renderDialog('x'.repeat(501));
 
     await pressButton('Decommission');
 
@@ -44,8 +44,8 @@ describe('the dialog', () => {
     expect(server.acceptedItems).toEqual([]);
   });
 
-  it('keeps the note after Cancel', async () => {
-    await openDialog('Garage demolished');
+  test('keeps the note after Cancel', async () => {
+    await renderDialog('Garage demolished');
 
     await pressButton('Cancel');
     await pressButton('Mark decommissioned');
@@ -55,8 +55,8 @@ describe('the dialog', () => {
     );
   });
 
-  it('stays open when the storage write fails', async () => {
-    const {services} = await openDialog('Garage demolished');
+  test('stays open when the storage write fails', async () => {
+    const {services} = await renderDialog('Garage demolished');
     services.storage.setWritesFailing(true);
 
     await pressButton('Decommission');
@@ -80,7 +80,7 @@ describe('a past site', () => {
     });
   }
 
-  it('says when, by whom and why it was decommissioned', async () => {
+  test('says when, by whom and why it was decommissioned', async () => {
     await renderPastSite();
 
     expect(
@@ -89,7 +89,7 @@ describe('a past site', () => {
     expect(screen.getByText('Garage demolished')).toBeOnTheScreen();
   });
 
-  it('is read-only', async () => {
+  test('is read-only', async () => {
     await renderPastSite();
 
     const buttons = screen.getAllByRole('button');
@@ -102,7 +102,7 @@ describe('a past site', () => {
     ]);
   });
 
-  it('still names its deleted customer, without a link', async () => {
+  test('still names its deleted customer, without a link', async () => {
     await renderPastSite({
       kind: 'deleteCustomer',
       payload: {customerId: 'customer-1'},
@@ -112,7 +112,7 @@ describe('a past site', () => {
     expect(screen.queryByRole('button', {name: /Priya/})).not.toBeOnTheScreen();
   });
 
-  it('does not show what its PMU reports on a later site', async () => {
+  test('does not show what its PMU reports on a later site', async () => {
     await renderPastSite(
       buildSiteItem({
         siteId: 'site-2',
@@ -120,6 +120,7 @@ describe('a past site', () => {
       }),
     );
 
+    await screen.findByText('Past installation');
     expect(screen.queryByText(/fault/i)).not.toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import {projectPins} from '../../dev/fakes/projectPins';
+import {projectPins} from '../../../dev/fakes/projectPins';
 
 const SIZE = {width: 300, height: 200};
 
