@@ -52,9 +52,12 @@ export function createFakeStorage({initialEntries = {}} = {}) {
     async getMany(keys) {
       await waitUntilReadable();
       assertKeyCount(keys);
-      return Object.fromEntries(
-        keys.map(key => [key, values.get(key) ?? null]),
-      );
+      // Assigned one by one, as AsyncStorage does: the benchmark times this call.
+      const valuesByKey = {};
+      for (const key of keys) {
+        valuesByKey[key] = values.get(key) ?? null;
+      }
+      return valuesByKey;
     },
     async setMany(valuesByKey) {
       const entries = Object.entries(valuesByKey);
