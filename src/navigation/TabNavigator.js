@@ -4,11 +4,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import ForcedDarkTheme from '../components/ForcedDarkTheme';
 import {darkTheme} from '../constants/theme';
+import AccountScreen from '../screens/AccountScreen';
+import CustomersScreen from '../screens/CustomersScreen';
+import InstallationsScreen from '../screens/InstallationsScreen';
+import PmuScanScreen from '../screens/PmuScanScreen';
 import createTabOptions from './createTabOptions';
-import accountRoutes from './routes/accountRoutes';
-import customerRoutes from './routes/customerRoutes';
-import setupRoutes from './routes/setupRoutes';
-import siteRoutes from './routes/siteRoutes';
 
 const Tab = createBottomTabNavigator();
 
@@ -24,23 +24,23 @@ export default function TabNavigator() {
     <Tab.Navigator backBehavior="history">
       <Tab.Screen
         name="Installations"
-        component={siteRoutes.tabScreens.Installations}
+        component={InstallationsScreen}
         options={createTabOptions('home', colors, insets)}
       />
       <Tab.Screen
         name="Scan"
-        component={setupRoutes.tabScreens.Scan}
+        component={PmuScanScreen}
         layout={renderDarkLayout}
         options={createTabOptions('radio', darkTheme.colors, insets)}
       />
       <Tab.Screen
         name="Customers"
-        component={customerRoutes.tabScreens.Customers}
+        component={CustomersScreen}
         options={createTabOptions('people', colors, insets)}
       />
       <Tab.Screen
         name="Account"
-        component={accountRoutes.tabScreens.Account}
+        component={AccountScreen}
         options={createTabOptions('person-circle', colors, insets)}
       />
     </Tab.Navigator>
