@@ -13,7 +13,6 @@ export default function CopyableSerial({
   serial,
   model,
   color = 'textSecondary',
-  style,
 }) {
   const {clipboard} = useServices();
 
@@ -27,7 +26,7 @@ export default function CopyableSerial({
       role="button"
       aria-label={`Copy serial ${serial}`}
       onPress={copySerial}
-      style={[styles.shrinkable, style]}>
+      style={styles.shrinkable}>
       <View style={styles.row}>
         <AppText variant="mono" color={color} style={styles.shrinkable}>
           {formatPmuLabel(serial, model)}

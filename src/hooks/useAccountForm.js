@@ -1,16 +1,11 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
+import useSchemaForm from './useSchemaForm';
 
 /**
  * A form that is submitted straight to the server through `sendRequest`. If
  * that rejects, the values stay and `errorCode` holds the reason.
  */
 export default function useAccountForm({schema, defaultValues, sendRequest}) {
-  const form = useForm({
-    resolver: zodResolver(schema),
-    mode: 'onTouched',
-    defaultValues,
-  });
+  const form = useSchemaForm(schema, defaultValues);
   const {errors, isSubmitting} = form.formState;
 
   async function sendValues(values) {

@@ -15,12 +15,13 @@ import {
 } from '../store/drafts/draftThunks';
 import {selectConfirmedSettings} from '../store/sites/syncStateSelectors';
 import showToast from '../utils/showToast';
+import {configurationSchema} from '../validation/configurationSchema';
 import {
   pickChangedValues,
   toConfigurationValues,
 } from '../validation/configurationValues';
-import useConfigurationForm from './useConfigurationForm';
 import useDraftAutosave from './useDraftAutosave';
+import useSchemaForm from './useSchemaForm';
 
 /**
  * The form of Edit configuration, autosaved as the site's draft. It keeps the
@@ -41,7 +42,8 @@ export default function useConfigurationDraft(
     takeSnapshot(store.getState(), siteId),
   );
   const {base} = snapshot;
-  const form = useConfigurationForm(
+  const form = useSchemaForm(
+    configurationSchema,
     restoredSettings
       ? toConfigurationValues(restoredSettings)
       : snapshot.values,

@@ -1,12 +1,13 @@
 import {useEffect, useState} from 'react';
+import {useSelector} from 'react-redux';
 
-import useIsForeground from './useIsForeground';
+import {selectIsForeground} from '../store/connectivity/connectivitySelectors';
 import useServices from './useServices';
 
 /** Returns 'enabled', 'disabled' or 'unsupported', and null until it is known. */
 export default function useNfcAvailability() {
   const {nfc} = useServices();
-  const isForeground = useIsForeground();
+  const isForeground = useSelector(selectIsForeground);
   const [availability, setAvailability] = useState(null);
 
   useEffect(() => nfc.subscribeToAvailability(setAvailability), [nfc]);

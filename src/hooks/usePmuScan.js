@@ -1,10 +1,10 @@
 import {useFocusEffect, useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useEffectEvent, useState} from 'react';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {FAILURE_CODES} from '../constants/failureCodes';
+import {selectIsForeground} from '../store/connectivity/connectivitySelectors';
 import {scanPmu} from '../store/pmu/readThunks';
-import useIsForeground from './useIsForeground';
 
 /**
  * Waits for one tap while the screen is focused and the app is in the
@@ -22,7 +22,7 @@ import useIsForeground from './useIsForeground';
 export default function usePmuScan({expectedSerial, onScanned, onCancelled}) {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isForeground = useSelector(selectIsForeground);
   const [result, setResult] = useState(null);
   const isScanning = isFocused && isForeground && result === null;
 

@@ -1,6 +1,6 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect} from 'react';
-import {useForm} from 'react-hook-form';
+
+import useSchemaForm from './useSchemaForm';
 
 // The server's own messages are for developers, and can quote a pattern.
 const SERVER_FIELD_ERROR = {
@@ -10,11 +10,7 @@ const SERVER_FIELD_ERROR = {
 
 /** A form that opens with the field errors of `rejectedItem`, if there is one. */
 export default function useRecordForm({schema, defaultValues, rejectedItem}) {
-  const form = useForm({
-    resolver: zodResolver(schema),
-    mode: 'onTouched',
-    defaultValues,
-  });
+  const form = useSchemaForm(schema, defaultValues);
   const {setError} = form;
   const fieldErrors = rejectedItem?.lastError.fieldErrors;
 

@@ -1,17 +1,17 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {selectSetupDraft} from '../store/drafts/draftSelectors';
 import {autosaveSetupDraft} from '../store/drafts/setupDrafts';
 import {pullChanges} from '../store/sync/syncThunks';
+import {configurationSchema} from '../validation/configurationSchema';
 import {EMPTY_CONFIGURATION_VALUES} from '../validation/configurationValues';
 import {EMPTY_SITE_VALUES, siteSchema} from '../validation/siteSchema';
-import useConfigurationForm from './useConfigurationForm';
 import useDiscardGuard from './useDiscardGuard';
 import useDraftAutosave from './useDraftAutosave';
+import useSchemaForm from './useSchemaForm';
 
 /**
  * The state of one PMU's setup: two forms that start from `initialDraft`, and
@@ -27,12 +27,9 @@ export default function useSetup(initialDraft) {
     selectSetupDraft(state, device.serial),
   );
 
-  const siteForm = useForm({
-    resolver: zodResolver(siteSchema),
-    mode: 'onTouched',
-    defaultValues: initialDraft.siteValues,
-  });
-  const configurationForm = useConfigurationForm(
+  const siteForm = useSchemaForm(siteSchema, initialDraft.siteValues);
+  const configurationForm = useSchemaForm(
+    configurationSchema,
     initialDraft.configurationValues,
   );
   const draft = {

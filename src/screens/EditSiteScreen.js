@@ -2,14 +2,12 @@ import {useState} from 'react';
 import {useSelector, useStore} from 'react-redux';
 
 import Button from '../components/Button';
-import CustomerChooser from '../components/customer/CustomerChooser';
 import DiscardDialog from '../components/form/DiscardDialog';
-import LocationField from '../components/map/LocationField';
 import Notice from '../components/Notice';
 import SaveErrorNotice from '../components/SaveErrorNotice';
 import Screen from '../components/Screen';
 import SiteChangedNotice from '../components/site/SiteChangedNotice';
-import SiteFields from '../components/site/SiteFields';
+import SiteForm from '../components/site/SiteForm';
 import useDiscardGuard from '../hooks/useDiscardGuard';
 import useRecordForm from '../hooks/useRecordForm';
 import useSave from '../hooks/useSave';
@@ -70,9 +68,7 @@ export default function EditSiteScreen({navigation, route}) {
       }>
       {isActive && <SiteChangedNotice site={currentSite} hidden={isSaving} />}
       {rejectedItem && <SaveErrorNotice error={rejectedItem.lastError} />}
-      <CustomerChooser form={form} />
-      <SiteFields form={form} />
-      <LocationField form={form} />
+      <SiteForm form={form} />
       <DiscardDialog {...dialogProps} />
     </Screen>
   );

@@ -4,9 +4,7 @@ import {useStore} from 'react-redux';
 import Card from '../components/Card';
 import ConfigurationFields from '../components/configuration/ConfigurationFields';
 import SettingsSummary from '../components/configuration/SettingsSummary';
-import CustomerChooser from '../components/customer/CustomerChooser';
 import ListCard from '../components/ListCard';
-import LocationField from '../components/map/LocationField';
 import DeviceRow from '../components/pmu/DeviceRow';
 import PmuWriteSheet from '../components/pmu/PmuWriteSheet';
 import DeviceNotice from '../components/setup/DeviceNotice';
@@ -15,7 +13,7 @@ import ReviewHeader from '../components/setup/ReviewHeader';
 import SaveButtons from '../components/setup/SaveButtons';
 import SetupLayout from '../components/setup/SetupLayout';
 import SiteReviewCard from '../components/setup/SiteReviewCard';
-import SiteFields from '../components/site/SiteFields';
+import SiteForm from '../components/site/SiteForm';
 import useSetup from '../hooks/useSetup';
 import useSetupSave from '../hooks/useSetupSave';
 import {buildRepeatDraft} from '../store/drafts/setupDrafts';
@@ -47,11 +45,7 @@ export default function RepeatSetupScreen({route}) {
           <DeviceRow label="Next PMU" device={device} />
         </ListCard>
         {isEditingSite ? (
-          <>
-            <CustomerChooser form={setup.siteForm} />
-            <SiteFields form={setup.siteForm} />
-            <LocationField form={setup.siteForm} />
-          </>
+          <SiteForm form={setup.siteForm} />
         ) : (
           <SiteReviewCard
             siteValues={initialDraft.siteValues}

@@ -14,7 +14,7 @@ export const EMPTY_SITE_VALUES = {
   location: null,
 };
 
-export const siteNameSchema = createLineSchema({
+const siteNameSchema = createLineSchema({
   maxLength: 60,
   requiredMessage: 'Enter a site name',
 }).min(2, 'Use at least 2 characters');

@@ -6,6 +6,7 @@ import {selectCompany, selectCurrentUser} from '../../store/auth/authSelectors';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Card from '../Card';
+import SplitRow from '../SplitRow';
 import RoleChip from './RoleChip';
 
 export default function ProfileCard() {
@@ -16,12 +17,12 @@ export default function ProfileCard() {
     <Card contentStyle={styles.content}>
       <Avatar name={user.name} size="lg" />
       <View style={styles.details}>
-        <View style={styles.nameRow}>
+        <SplitRow style={styles.nameRow}>
           <AppText variant="heading" style={styles.name}>
             {user.name}
           </AppText>
           <RoleChip user={user} />
-        </View>
+        </SplitRow>
         <AppText variant="caption" color="textSecondary">
           {user.email}
         </AppText>
@@ -38,13 +39,6 @@ export default function ProfileCard() {
 const styles = StyleSheet.create({
   content: {flexDirection: 'row', alignItems: 'center'},
   details: {flex: 1},
-  nameRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-    marginBottom: spacing.xxs,
-  },
+  nameRow: {marginBottom: spacing.xxs},
   name: {flexShrink: 1},
 });

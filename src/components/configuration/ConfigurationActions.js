@@ -65,6 +65,6 @@ export default function ConfigurationActions({
 }
 
 const styles = StyleSheet.create({
-  // Keeps a gloved thumb from pressing the wrong one of the two.
+  // Separates the two touch targets, which are pressed with gloves.
   applyButton: {marginVertical: spacing.xs},
 });

@@ -7,7 +7,7 @@ import LimitField from './LimitField';
 import TariffFields from './TariffFields';
 
 /**
- * `form` is the result of useConfigurationForm. `siteId` is the site being
+ * Edits a configurationSchema `form`. `siteId` is the site being
  * edited, if it exists yet.
  */
 export default function ConfigurationFields({form, siteId}) {

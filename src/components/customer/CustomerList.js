@@ -1,24 +1,13 @@
-import {useNavigation, useScrollToTop} from '@react-navigation/native';
-import {useCallback, useEffect, useRef} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
 
-import usePullToRefresh from '../../hooks/usePullToRefresh';
-import ScreenList from '../ScreenList';
+import SearchResultList from '../SearchResultList';
 import CustomerRow from './CustomerRow';
 import NoMatchingCustomers from './NoMatchingCustomers';
-
-// In screen heights; the default of 21 keeps about 250 rows mounted.
-const WINDOW_SIZE = 9;
 
 /** `customers` are the matches for `query`. */
 export default function CustomerList({customers, query, onCreate}) {
   const navigation = useNavigation();
-  const refreshProps = usePullToRefresh();
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
-
-  useEffect(() => {
-    listRef.current.scrollToOffset({offset: 0, animated: false});
-  }, [query]);
 
   const openCustomer = useCallback(
     customerId => navigation.navigate('CustomerDetail', {customerId}),
@@ -26,8 +15,8 @@ export default function CustomerList({customers, query, onCreate}) {
   );
 
   return (
-    <ScreenList
-      ref={listRef}
+    <SearchResultList
+      query={query}
       data={customers}
       renderItem={({item, index}) => (
         <CustomerRow
@@ -37,10 +26,8 @@ export default function CustomerList({customers, query, onCreate}) {
           onPress={openCustomer}
         />
       )}
-      windowSize={WINDOW_SIZE}
       ItemSeparatorComponent={null}
       ListEmptyComponent={<NoMatchingCustomers onCreate={onCreate} />}
-      {...refreshProps}
     />
   );
 }

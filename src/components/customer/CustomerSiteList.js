@@ -13,7 +13,7 @@ import MapPanel from '../map/MapPanel';
 import ScreenList from '../ScreenList';
 import CustomerSiteRow from './CustomerSiteRow';
 
-// Keeps `footer` within reach for a landlord with hundreds of sites.
+// Limits the scroll distance to `footer` for a customer with hundreds of sites.
 const COLLAPSED_SITE_COUNT = 8;
 
 /** A screen's scrolling body: `header`, the map, a row per site, and `footer`. */

@@ -1,15 +1,16 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {spacing} from '../../constants/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
+import SplitRow from '../SplitRow';
 import CustomerFields from './CustomerFields';
 
 export default function NewCustomerCard({form, onCancel, onSelectDuplicate}) {
   return (
     <Card>
-      <View style={styles.header}>
+      <SplitRow style={styles.header}>
         <AppText role="heading" variant="heading">
           New customer
         </AppText>
@@ -19,8 +20,9 @@ export default function NewCustomerCard({form, onCancel, onSelectDuplicate}) {
           label="Cancel"
           aria-label="Cancel new customer"
           onPress={onCancel}
+          style={styles.cancelButton}
         />
-      </View>
+      </SplitRow>
       <CustomerFields
         form={form}
         namePrefix="newCustomer."
@@ -32,12 +34,6 @@ export default function NewCustomerCard({form, onCancel, onSelectDuplicate}) {
 
 const styles = StyleSheet.create({
   // The negative margins align the button's label with the card's padding.
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginVertical: -spacing.sm,
-    marginRight: -spacing.md,
-  },
+  header: {marginVertical: -spacing.sm},
+  cancelButton: {marginRight: -spacing.md},
 });

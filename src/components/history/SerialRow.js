@@ -1,34 +1,23 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {spacing} from '../../constants/theme';
 import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import AppText from '../AppText';
+import SplitRow from '../SplitRow';
 
 export default function SerialRow({label, serial}) {
   const labelVariant = useIsNarrowWindow() ? 'caption' : 'body';
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label} ${serial}`}
-      style={styles.row}>
+    <SplitRow accessible role="group" aria-label={`${label} ${serial}`}>
       <AppText variant={labelVariant} color="textSecondary">
         {label}
       </AppText>
       <AppText variant="mono" style={styles.serial}>
         {serial}
       </AppText>
-    </View>
+    </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   serial: {flexShrink: 1},
 });

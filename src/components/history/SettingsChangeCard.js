@@ -1,7 +1,8 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {spacing} from '../../constants/theme';
 import SettingsDiff from '../configuration/SettingsDiff';
+import SplitRow from '../SplitRow';
 import StatusChip from '../StatusChip';
 import EntryCard from './EntryCard';
 import RestoreButton from './RestoreButton';
@@ -25,10 +26,10 @@ export default function SettingsChangeCard({siteId, entry}) {
         toSettings={entry.settings}
         marksIncreases={false}
       />
-      <View style={styles.result}>
+      <SplitRow style={styles.result}>
         <StatusChip {...(entry.appliedToDevice ? APPLIED_CHIP : SAVED_CHIP)} />
         <RestoreButton siteId={siteId} entry={entry} />
-      </View>
+      </SplitRow>
     </EntryCard>
   );
 }
@@ -42,12 +43,5 @@ function getPreviousSettings({settings, diff}) {
 }
 
 const styles = StyleSheet.create({
-  result: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.md,
-    marginTop: spacing.xs,
-  },
+  result: {columnGap: spacing.md, rowGap: spacing.md, marginTop: spacing.xs},
 });

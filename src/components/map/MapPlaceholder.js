@@ -18,7 +18,7 @@ const CONTOURS_PATH = [
   'M364 40C334 44 306 24 304 -4',
 ].join('');
 
-/** Stands where the map would be, and says why there is none. */
+/** Replaces the map. `title` and `body` give the reason. */
 export default function MapPlaceholder({icon, title, body}) {
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);

@@ -8,7 +8,7 @@ const FIX_ROUTE_NAMES_BY_KIND = {
   replacePmu: 'ReplacePmu',
 };
 
-// The record has changed for good, so neither a retry nor a fix can succeed.
+// The record has changed permanently, so neither a retry nor a fix can succeed.
 const FINAL_ERROR_CODES = ['site_decommissioned', 'version_conflict'];
 
 /** Returns `{name, params}` of the route that corrects `item`, or null. */

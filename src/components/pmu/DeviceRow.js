@@ -5,6 +5,7 @@ import formatPmuLabel from '../../utils/formatPmuLabel';
 import AppText from '../AppText';
 import IconTile from '../IconTile';
 import PmuStatusChip from '../site/PmuStatusChip';
+import SplitRow from '../SplitRow';
 
 /** A ListCard row with the serial of `device`, and its reading if it has one. */
 export default function DeviceRow({label, device, tone = 'accent'}) {
@@ -13,10 +14,10 @@ export default function DeviceRow({label, device, tone = 'accent'}) {
     <View style={styles.row}>
       <IconTile icon="hardware-chip-outline" tone={tone} />
       <View style={styles.text}>
-        <View style={styles.labelRow}>
+        <SplitRow>
           <AppText variant="bodyStrong">{label}</AppText>
           {reading && <PmuStatusChip status={reading.status} />}
-        </View>
+        </SplitRow>
         <AppText variant="mono" color="textSecondary">
           {formatPmuLabel(serial, reading?.model)}
         </AppText>
@@ -34,10 +35,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: {flex: 1, gap: spacing.xxs},
-  labelRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
 });

@@ -115,6 +115,6 @@ function VibrationHint() {
 }
 
 const styles = StyleSheet.create({
-  // As high as the outlined button that it replaces, so the sheet keeps still.
+  // The height of the outlined button that it replaces, to avoid a layout shift.
   hint: {minHeight: sizes.control + 2 * sizes.border, justifyContent: 'center'},
 });

@@ -2,7 +2,7 @@ import {FAILURE_CODES} from '../../constants/failureCodes';
 import Button from '../Button';
 import NfcSettingsButton from './NfcSettingsButton';
 
-// The records forbid the change, so the way forward is on the screen below.
+// A retry cannot succeed for these codes: the screen handles them in `onClose`.
 const CLOSE_LABELS = {
   [FAILURE_CODES.alreadyApplied]: 'Done',
   [FAILURE_CODES.conflict]: 'Review changes',

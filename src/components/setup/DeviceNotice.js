@@ -4,7 +4,7 @@ import {useStore} from 'react-redux';
 import {selectUnconfirmedWrite} from '../../store/drafts/draftSelectors';
 import Notice from '../Notice';
 
-/** What the installer accepts about `device` by going on with its setup. */
+/** Warns of the state of `device`. Continuing the setup counts as consent. */
 export default function DeviceNotice({device}) {
   const {serial, reading} = device;
   const store = useStore();

@@ -11,6 +11,7 @@ import AppText from '../AppText';
 import Card from '../Card';
 import SettingsSummary from '../configuration/SettingsSummary';
 import SyncBadge from '../site/SyncBadge';
+import SplitRow from '../SplitRow';
 
 export default function SetupSummaryCard({site}) {
   const pmu = useSelector(state => selectPmuBySerial(state, site.pmuSerial));
@@ -20,7 +21,7 @@ export default function SetupSummaryCard({site}) {
 
   return (
     <Card>
-      <View style={styles.header}>
+      <SplitRow style={styles.header}>
         <View style={styles.identity}>
           <AppText variant="heading">{site.name}</AppText>
           <AppText variant="mono" color="textSecondary">
@@ -28,19 +29,13 @@ export default function SetupSummaryCard({site}) {
           </AppText>
         </View>
         <SyncBadge siteId={site.id} />
-      </View>
+      </SplitRow>
       <SettingsSummary settings={configuration} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
+  header: {rowGap: spacing.sm},
   identity: {flexShrink: 1},
 });

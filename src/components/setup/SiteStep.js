@@ -1,9 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
 import Button from '../Button';
-import CustomerChooser from '../customer/CustomerChooser';
-import LocationField from '../map/LocationField';
-import SiteFields from '../site/SiteFields';
+import SiteForm from '../site/SiteForm';
 import WizardStep from './WizardStep';
 
 export default function SiteStep({setup}) {
@@ -19,9 +17,7 @@ export default function SiteStep({setup}) {
       stepNumber={2}
       heading="Customer and site"
       footer={<Button label="Next" onPress={submitStep} />}>
-      <CustomerChooser form={siteForm} />
-      <SiteFields form={siteForm} />
-      <LocationField form={siteForm} />
+      <SiteForm form={siteForm} />
     </WizardStep>
   );
 }

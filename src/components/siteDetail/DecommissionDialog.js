@@ -1,7 +1,5 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
-
 import useSave from '../../hooks/useSave';
+import useSchemaForm from '../../hooks/useSchemaForm';
 import {decommissionSite} from '../../store/sites/siteThunks';
 import showToast from '../../utils/showToast';
 import {decommissionSchema} from '../../validation/decommissionSchema';
@@ -13,11 +11,7 @@ import SaveErrorNotice from '../SaveErrorNotice';
 /** Stays mounted while closed, so that dismissing it keeps the typed note. */
 export default function DecommissionDialog({site, visible, onDismiss}) {
   const {runSave, isSaving, saveError} = useSave();
-  const form = useForm({
-    resolver: zodResolver(decommissionSchema),
-    mode: 'onTouched',
-    defaultValues: {note: ''},
-  });
+  const form = useSchemaForm(decommissionSchema, {note: ''});
 
   function saveDecommission({note}) {
     runSave(decommissionSite(site.id, note), () => showToast('Moved to Past'));

@@ -2,7 +2,7 @@ import useLatestHistoryEntry from '../../hooks/useLatestHistoryEntry';
 import {formatDayAndTime} from '../../utils/time';
 import AppText from '../AppText';
 
-/** Names what cast doubt on the PMU's settings, if anything did. */
+/** Explains why the PMU's settings are unconfirmed, if the cause is known. */
 export default function UnconfirmedReason({site}) {
   const cause = useLatestHistoryEntry(
     site.id,
