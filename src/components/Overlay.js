@@ -25,6 +25,9 @@ const FADE_IN = {animationName: {from: {opacity: 0}}, animationDuration: 150};
  *
  * `children` is a function of the available height in points. On iOS Paper
  * splits a modal into two views, on which a percentage height has no effect.
+ *
+ * Keep the state of a text input inside `children`. Portal delivers new props
+ * one render late, and TextInput would first restore the previous text.
  */
 export default function Overlay({label, children}) {
   const navigation = useNavigation();

@@ -4,8 +4,9 @@ import {useSelector} from 'react-redux';
 import {selectAllSites} from '../../store/sites/siteSelectors';
 import showToast from '../../utils/showToast';
 import {toConfigurationValues} from '../../validation/configurationValues';
+import BottomSheet from '../BottomSheet';
 import Button from '../Button';
-import CopySettingsSheet from './CopySettingsSheet';
+import CopySettingsPicker from './CopySettingsPicker';
 
 /** Fills `form` from another site. Renders nothing if there is none. */
 export default function CopySettingsButton({form, excludedSiteId}) {
@@ -37,13 +38,16 @@ export default function CopySettingsButton({form, excludedSiteId}) {
         label="Copy settings from another site"
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && (
-        <CopySettingsSheet
+      <BottomSheet
+        visible={isSheetOpen}
+        title="Copy settings"
+        scrollable={false}
+        onDismiss={() => setIsSheetOpen(false)}>
+        <CopySettingsPicker
           excludedSiteId={excludedSiteId}
           onSelect={copySettings}
-          onDismiss={() => setIsSheetOpen(false)}
         />
-      )}
+      </BottomSheet>
     </>
   );
 }

@@ -1,11 +1,10 @@
 import {memo} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
 
-import {spacing} from '../../constants/theme';
 import useCustomerSearch from '../../hooks/useCustomerSearch';
 import Avatar from '../Avatar';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
+import SheetList from '../SheetList';
 import CustomerSearchField from './CustomerSearchField';
 import NoMatchingCustomers from './NoMatchingCustomers';
 
@@ -30,7 +29,7 @@ export default function CustomerPicker({selectedId, onSelect, onCreate}) {
   return (
     <>
       <CustomerSearchField value={query} onChangeText={setQuery} />
-      <FlatList
+      <SheetList
         data={matchingCustomers}
         renderItem={({item}) => (
           <PickerRow
@@ -40,15 +39,7 @@ export default function CustomerPicker({selectedId, onSelect, onCreate}) {
           />
         )}
         ListEmptyComponent={<NoMatchingCustomers onCreate={onCreate} />}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        style={styles.list}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The rows have their own padding and reach the edges of the sheet.
-  list: {marginHorizontal: -spacing.lg, marginBottom: -spacing.lg},
-});
