@@ -33,7 +33,8 @@ export default function ConfirmDialog({
         <Dialog
           visible
           dismissable={!loading}
-          onDismiss={onDismiss}
+          // VoiceOver's escape gesture ignores `dismissable`.
+          onDismiss={loading ? undefined : onDismiss}
           style={[styles.dialog, {maxHeight: availableHeight - insets.bottom}]}>
           <FormScrollView
             alwaysBounceVertical={false}

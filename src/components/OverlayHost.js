@@ -6,11 +6,12 @@ import {Portal} from 'react-native-paper';
 export const RegisterOverlayContext = createContext(null);
 
 /**
- * Draws every Overlay above `children`, which it hides from TalkBack meanwhile:
- * `aria-modal` has no effect on Android.
+ * Draws every Overlay above `children`, and hides those from screen readers
+ * meanwhile: a native View ignores `aria-modal`.
  */
 export default function OverlayHost({children}) {
   const [overlayCount, setOverlayCount] = useState(0);
+  const hasOverlay = overlayCount > 0;
 
   const registerOverlay = useCallback(() => {
     setOverlayCount(count => count + 1);
@@ -22,8 +23,9 @@ export default function OverlayHost({children}) {
       <Portal.Host>
         <View
           collapsable={false}
+          accessibilityElementsHidden={hasOverlay}
           importantForAccessibility={
-            overlayCount > 0 ? 'no-hide-descendants' : 'auto'
+            hasOverlay ? 'no-hide-descendants' : 'auto'
           }
           style={styles.content}>
           {children}

@@ -64,12 +64,16 @@ export default function MapPanel({sites, customer}) {
       </View>
     );
   }
+  // The label is a sibling: an accessible parent would hide the map's
+  // attribution button from screen readers.
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Map with ${formatCount(pins.length, 'pin')}`}
-      style={styles.map}>
+    <View style={styles.map}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Map with ${formatCount(pins.length, 'pin')}`}
+        style={StyleSheet.absoluteFill}
+      />
       <MapView pins={pins} isDark={dark} />
     </View>
   );
