@@ -7,6 +7,7 @@ import PmuReadSheet from '../components/pmu/PmuReadSheet';
 import Screen from '../components/Screen';
 import SetupResultMessage from '../components/setup/SetupResultMessage';
 import SetupSummaryCard from '../components/setup/SetupSummaryCard';
+import MissingSite from '../components/siteDetail/MissingSite';
 import getDeviceRoute from '../navigation/getDeviceRoute';
 import {selectSiteById} from '../store/records/recordSelectors';
 
@@ -38,6 +39,10 @@ export default function SetupResultScreen({navigation, route}) {
     navigation.navigate('ManualSerial', {sourceSiteId: siteId});
   }
 
+  if (!site) {
+    return <MissingSite />;
+  }
+
   return (
     <Screen
       backButton={false}
@@ -51,27 +56,21 @@ export default function SetupResultScreen({navigation, route}) {
       }
       contentStyle={styles.content}
       footer={
-        site && (
-          <>
-            <Button label="View site" onPress={openSite} />
-            <Button
-              variant="text"
-              label="Next PMU, same settings"
-              onPress={() => setIsScanning(true)}
-            />
-          </>
-        )
-      }>
-      {site && (
         <>
-          <SetupResultMessage
-            key={siteId}
-            site={site}
-            deviceVersion={deviceVersion}
+          <Button label="View site" onPress={openSite} />
+          <Button
+            variant="text"
+            label="Next PMU, same settings"
+            onPress={() => setIsScanning(true)}
           />
-          <SetupSummaryCard site={site} />
         </>
-      )}
+      }>
+      <SetupResultMessage
+        key={siteId}
+        site={site}
+        deviceVersion={deviceVersion}
+      />
+      <SetupSummaryCard site={site} />
       <PmuReadSheet
         requiresUnassigned
         visible={isScanning}
