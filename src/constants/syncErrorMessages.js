@@ -21,6 +21,10 @@ const MESSAGES_BY_CODE = {
     title: "Couldn't save on this phone",
     body: 'Free up some storage space and try again.',
   },
+  unexpected: {
+    title: 'Something went wrong',
+    body: 'Try again. If it keeps happening, restart Amptap.',
+  },
   version_conflict: {
     title: 'Site changed by another installer',
     body: 'Check the site, then make your change again if it is still needed.',
@@ -58,7 +62,7 @@ const MESSAGES_BY_CODE = {
   validation_failed: DETAILS_REFUSED,
 };
 
-/** Returns `{title, body}` for the code of an ApiError or a StorageError. */
+/** Returns `{title, body}` for an ApiError or StorageError code, or 'unexpected'. */
 export function getSyncErrorMessage(code) {
   return MESSAGES_BY_CODE[code] ?? SERVER_PROBLEM;
 }

@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {selectIsForeground} from '../store/connectivity/connectivitySelectors';
 import useServices from './useServices';
 
-/** Returns 'enabled', 'disabled' or 'unsupported', and null until it is known. */
+/** Returns 'enabled', 'disabled' or 'unsupported', and null while it is unknown. */
 export default function useNfcAvailability() {
   const {nfc} = useServices();
   const isForeground = useSelector(selectIsForeground);
@@ -15,7 +15,7 @@ export default function useNfcAvailability() {
   // A suspended app can miss the system's notification.
   useEffect(() => {
     if (isForeground) {
-      nfc.getAvailability().then(setAvailability);
+      nfc.getAvailability().then(setAvailability, () => setAvailability(null));
     }
   }, [nfc, isForeground]);
 

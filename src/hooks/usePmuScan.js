@@ -5,6 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {FAILURE_CODES} from '../constants/failureCodes';
 import {selectIsForeground} from '../store/connectivity/connectivitySelectors';
 import {scanPmu} from '../store/pmu/readThunks';
+import useThrowToErrorBoundary from './useThrowToErrorBoundary';
 
 /**
  * Waits for one tap while the screen is focused and the app is in the
@@ -21,6 +22,7 @@ import {scanPmu} from '../store/pmu/readThunks';
  */
 export default function usePmuScan({expectedSerial, onScanned, onCancelled}) {
   const dispatch = useDispatch();
+  const throwToErrorBoundary = useThrowToErrorBoundary();
   const isFocused = useIsFocused();
   const isForeground = useSelector(selectIsForeground);
   const [result, setResult] = useState(null);
@@ -43,13 +45,15 @@ export default function usePmuScan({expectedSerial, onScanned, onCancelled}) {
     }
     const controller = new AbortController();
     const {signal} = controller;
-    dispatch(scanPmu({signal, expectedSerial})).then(scanResult => {
-      if (!signal.aborted) {
-        handleResult(scanResult);
-      }
-    });
+    dispatch(scanPmu({signal, expectedSerial}))
+      .then(scanResult => {
+        if (!signal.aborted) {
+          handleResult(scanResult);
+        }
+      })
+      .catch(throwToErrorBoundary);
     return () => controller.abort();
-  }, [dispatch, expectedSerial, isScanning]);
+  }, [dispatch, expectedSerial, isScanning, throwToErrorBoundary]);
 
   // Returned as the clean-up, so that the result is cleared on blur.
   useFocusEffect(useCallback(() => restartScan, [restartScan]));

@@ -8,6 +8,7 @@ import {
   WRITE_PHASES,
   writeToPmu,
 } from '../store/pmu/writeThunks';
+import useThrowToErrorBoundary from './useThrowToErrorBoundary';
 
 /**
  * @typedef {object} SaveAttempt What PmuWriteSheet shows.
@@ -30,6 +31,7 @@ import {
  */
 export default function usePmuWrite({onSaved, onClose} = {}) {
   const dispatch = useDispatch();
+  const throwToErrorBoundary = useThrowToErrorBoundary();
   const [attempt, setAttempt] = useState(null);
   // Set from the start of an attempt until it fails or the sheet closes. A ref,
   // because a second press can arrive before the next render.
@@ -37,7 +39,7 @@ export default function usePmuWrite({onSaved, onClose} = {}) {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function runAttempt(newAttempt, createThunk) {
+  function runAttempt(newAttempt, createThunk) {
     if (controllerRef.current) {
       return;
     }
@@ -45,15 +47,21 @@ export default function usePmuWrite({onSaved, onClose} = {}) {
     const {signal} = controllerRef.current;
     setAttempt(newAttempt);
 
-    const outcome = await dispatch(createThunk(signal));
-    if (signal.aborted) {
-      return;
-    }
+    dispatch(createThunk(signal))
+      .then(outcome => {
+        if (!signal.aborted) {
+          finishAttempt(newAttempt, outcome);
+        }
+      })
+      .catch(throwToErrorBoundary);
+  }
+
+  function finishAttempt(endedAttempt, outcome) {
     if (outcome.failure?.code === FAILURE_CODES.cancelled) {
       closeSheet({});
       return;
     }
-    setAttempt({...newAttempt, outcome});
+    setAttempt({...endedAttempt, outcome});
     if (outcome.failure) {
       controllerRef.current = null;
     } else {

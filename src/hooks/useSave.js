@@ -6,7 +6,7 @@ import StorageError from '../store/persistence/StorageError';
 /**
  * `runSave(thunk, onSaved)` dispatches a thunk that writes to storage and
  * passes its result to `onSaved`. A call during another one is ignored. A
- * StorageError becomes `saveError`, for SaveErrorNotice.
+ * rejection becomes `saveError`, for SaveErrorNotice.
  */
 export default function useSave() {
   const dispatch = useDispatch();
@@ -26,10 +26,13 @@ export default function useSave() {
       const result = await dispatch(thunk);
       onSaved?.(result);
     } catch (error) {
-      if (!(error instanceof StorageError)) {
-        throw error;
+      if (error instanceof StorageError) {
+        setSaveError(error);
+      } else {
+        // Not thrown to the error boundary, which would discard the form's values.
+        console.error(error);
+        setSaveError({code: 'unexpected'});
       }
-      setSaveError(error);
     } finally {
       isSavingRef.current = false;
       setIsSaving(false);

@@ -10,8 +10,10 @@ import PmuWriteSheet from '../components/pmu/PmuWriteSheet';
 import NewPmuActions from '../components/replacement/NewPmuActions';
 import NewPmuNotice from '../components/replacement/NewPmuNotice';
 import ReplacementCard from '../components/replacement/ReplacementCard';
+import SaveErrorNotice from '../components/SaveErrorNotice';
 import Screen from '../components/Screen';
 import SaveButtons from '../components/setup/SaveButtons';
+import MissingSite from '../components/siteDetail/MissingSite';
 import {getFailureMessage} from '../constants/pmuMessages';
 import {spacing} from '../constants/theme';
 import useAnnouncement from '../hooks/useAnnouncement';
@@ -49,12 +51,13 @@ export default function ReplacePmuScreen({route}) {
   useAnnouncement(device && `New PMU ${device.serial}`);
 
   if (!site) {
-    return <Screen title={text.title} />;
+    return <MissingSite />;
   }
 
   const footer = device ? (
     <>
       {failure && <Notice tone="error" {...getFailureMessage(failure)} />}
+      <SaveErrorNotice error={replacement.saveError} />
       <SaveButtons
         writeLabel={text.writeLabel}
         onWrite={replacement.saveAndApply}

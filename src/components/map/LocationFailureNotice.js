@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 
 import useServices from '../../hooks/useServices';
+import openSystemSettings from '../../utils/openSystemSettings';
 import Button from '../Button';
 import Notice from '../Notice';
 
@@ -39,7 +40,7 @@ export default function LocationFailureNotice({status, onTypeAddress}) {
           variant="text"
           icon="settings-outline"
           label="Open Settings"
-          onPress={() => location.openSettings()}
+          onPress={() => openSystemSettings(location)}
         />
       )}
     </View>

@@ -2,6 +2,7 @@ import {useEffect, useEffectEvent} from 'react';
 
 import useNfcAvailability from '../../hooks/useNfcAvailability';
 import useServices from '../../hooks/useServices';
+import openSystemSettings from '../../utils/openSystemSettings';
 import Button from '../Button';
 
 /** Opens the phone's NFC settings, and calls `onEnabled` once NFC is on. */
@@ -20,7 +21,7 @@ export default function NfcSettingsButton({onEnabled}) {
     <Button
       icon="settings-outline"
       label="Open NFC settings"
-      onPress={() => nfc.openSettings()}
+      onPress={() => openSystemSettings(nfc)}
     />
   );
 }

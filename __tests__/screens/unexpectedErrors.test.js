@@ -1,0 +1,76 @@
+import {act, screen} from '@testing-library/react-native';
+
+import * as siteThunks from '../../src/store/sites/siteThunks';
+import {renderChangedEditor} from '../support/configurationActions';
+import {openTab, renderApp} from '../support/renderApp';
+import {renderSiteDetail} from '../support/siteScenarios';
+import {fillField, pressButton} from '../support/userActions';
+
+const UNEXPECTED_ERROR = new Error('Unexpected failure');
+
+function silenceErrorLog() {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+}
+
+afterEach(() => console.error.mockRestore?.());
+
+test('offers a restart when a scan rejects', async () => {
+  silenceErrorLog();
+  const {services} = await renderApp();
+  jest.spyOn(services.nfc, 'runTagSession').mockRejectedValue(UNEXPECTED_ERROR);
+
+  await openTab('Scan');
+
+  expect(
+    await screen.findByRole('button', {name: 'Restart'}),
+  ).toBeOnTheScreen();
+});
+
+test('offers a restart when a write rejects', async () => {
+  silenceErrorLog();
+  const {services} = await renderChangedEditor();
+  jest.spyOn(services.nfc, 'runTagSession').mockRejectedValue(UNEXPECTED_ERROR);
+
+  await pressButton('Apply live');
+
+  expect(
+    await screen.findByRole('button', {name: 'Restart'}),
+  ).toBeOnTheScreen();
+});
+
+test('shows the error beside the typed text when a save rejects', async () => {
+  silenceErrorLog();
+  await renderSiteDetail();
+  jest
+    .spyOn(siteThunks, 'decommissionSite')
+    .mockReturnValueOnce(() => Promise.reject(UNEXPECTED_ERROR));
+  await pressButton('Mark decommissioned');
+  await fillField('Note (optional)', 'House sold');
+
+  await pressButton('Decommission');
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('House sold')).toBeOnTheScreen();
+});
+
+test('offers manual entry when the NFC availability check rejects', async () => {
+  const {services} = await renderApp();
+  jest
+    .spyOn(services.nfc, 'getAvailability')
+    .mockRejectedValue(UNEXPECTED_ERROR);
+
+  await openTab('Scan');
+
+  expect(await screen.findByText('Enter serial instead')).toBeOnTheScreen();
+});
+
+test('says so when the system settings cannot be opened', async () => {
+  const {services} = await renderApp();
+  jest.spyOn(services.nfc, 'openSettings').mockRejectedValue(UNEXPECTED_ERROR);
+  await act(async () => services.nfc.setAvailability('disabled'));
+  await openTab('Scan');
+
+  await pressButton('Open NFC settings');
+
+  expect(await screen.findByText("Couldn't open Settings")).toBeOnTheScreen();
+});
