@@ -12,7 +12,13 @@ function silenceErrorLog() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
 }
 
-afterEach(() => console.error.mockRestore?.());
+/** Also clears the log, since an unexpected entry in it fails the test. */
+function expectErrorLogged() {
+  expect(console.error.mock.calls).toEqual([
+    expect.arrayContaining([UNEXPECTED_ERROR]),
+  ]);
+  console.error.mockClear();
+}
 
 test('offers a restart when a scan rejects', async () => {
   silenceErrorLog();
@@ -24,6 +30,7 @@ test('offers a restart when a scan rejects', async () => {
   expect(
     await screen.findByRole('button', {name: 'Restart'}),
   ).toBeOnTheScreen();
+  expectErrorLogged();
 });
 
 test('offers a restart when a write rejects', async () => {
@@ -36,6 +43,7 @@ test('offers a restart when a write rejects', async () => {
   expect(
     await screen.findByRole('button', {name: 'Restart'}),
   ).toBeOnTheScreen();
+  expectErrorLogged();
 });
 
 test('shows the error beside the typed text when a save rejects', async () => {
@@ -51,6 +59,7 @@ test('shows the error beside the typed text when a save rejects', async () => {
 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('House sold')).toBeOnTheScreen();
+  expectErrorLogged();
 });
 
 test('offers manual entry when the NFC availability check rejects', async () => {
