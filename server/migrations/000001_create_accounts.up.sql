@@ -1,6 +1,11 @@
+-- On tables that outbox items write, a rule for one column is in its type. A
+-- connection parses a domain's CHECK once and tests only the columns that a
+-- statement sets; a table's CHECKs are all parsed and tested by every statement.
+CREATE DOMAIN display_name AS text CHECK (char_length(VALUE) BETWEEN 1 AND 100);
+
 CREATE TABLE companies (
     id             text PRIMARY KEY DEFAULT gen_random_uuid(),
-    name           text NOT NULL CHECK (char_length(name) BETWEEN 1 AND 100),
+    name           display_name NOT NULL,
     created_at     timestamptz NOT NULL DEFAULT now(),
     updated_at     timestamptz NOT NULL DEFAULT now(),
     -- No record of the company has a later updated_at. Every write locks this

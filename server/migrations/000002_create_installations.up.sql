@@ -5,16 +5,33 @@
 -- them for queries on updated_at: while a table is small, the planner would
 -- also choose them for lookups by id, and then scan the whole company.
 
+CREATE TYPE event_type AS ENUM ('created', 'scanned', 'configApplied', 'pmuReplaced', 'decommissioned', 'syncFailed');
+CREATE TYPE pmu_status AS ENUM ('ok', 'fault', 'unknown');
+CREATE TYPE site_status AS ENUM ('active', 'decommissioned');
+CREATE TYPE tariff_mode AS ENUM ('flat', 'timeOfUse');
+
+CREATE DOMAIN site_name AS text CHECK (char_length(VALUE) BETWEEN 2 AND 60);
+CREATE DOMAIN site_address AS text CHECK (char_length(VALUE) BETWEEN 1 AND 200);
+CREATE DOMAIN pmu_serial AS text CHECK (char_length(VALUE) BETWEEN 1 AND 64);
+CREATE DOMAIN time_of_day AS text CHECK (VALUE ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$');
+CREATE DOMAIN latitude AS double precision CHECK (VALUE BETWEEN -90 AND 90);
+CREATE DOMAIN longitude AS double precision CHECK (VALUE BETWEEN -180 AND 180);
+CREATE DOMAIN max_load_amps AS double precision CHECK (VALUE BETWEEN 1 AND 100);
+CREATE DOMAIN grid_limit_kw AS double precision CHECK (VALUE BETWEEN 0 AND 50);
+CREATE DOMAIN percentage AS integer CHECK (VALUE BETWEEN 0 AND 100);
+CREATE DOMAIN nonnegative_integer AS integer CHECK (VALUE >= 0);
+CREATE DOMAIN positive_integer AS integer CHECK (VALUE >= 1);
+
 CREATE TABLE customers (
     company_id text NOT NULL REFERENCES companies,
     id         text NOT NULL,
-    name       text NOT NULL CHECK (char_length(name) BETWEEN 1 AND 100),
-    address    text NOT NULL CHECK (char_length(address) <= 200),
-    phone      text CHECK (char_length(phone) <= 40),
-    email      text CHECK (char_length(email) <= 254),
-    lat        double precision CHECK (lat BETWEEN -90 AND 90),
-    lng        double precision CHECK (lng BETWEEN -180 AND 180),
-    notes      text CHECK (char_length(notes) <= 2000),
+    name       display_name NOT NULL,
+    address    varchar(200) NOT NULL,
+    phone      varchar(40),
+    email      varchar(254),
+    lat        latitude,
+    lng        longitude,
+    notes      varchar(2000),
     created_by text NOT NULL REFERENCES users,
     deleted_at timestamptz,
     updated_at timestamptz NOT NULL,
@@ -27,11 +44,11 @@ CREATE INDEX ON customers (company_id, updated_at) WHERE updated_at IS NOT NULL;
 
 CREATE TABLE pmus (
     company_id                   text NOT NULL REFERENCES companies,
-    serial                       text NOT NULL CHECK (char_length(serial) BETWEEN 1 AND 64),
-    model                        text CHECK (char_length(model) <= 64),
-    firmware                     text CHECK (char_length(firmware) <= 64),
-    last_status                  text NOT NULL DEFAULT 'unknown' CHECK (last_status IN ('ok', 'fault', 'unknown')),
-    max_attempted_device_version integer NOT NULL DEFAULT 0 CHECK (max_attempted_device_version >= 0),
+    serial                       pmu_serial NOT NULL,
+    model                        varchar(64),
+    firmware                     varchar(64),
+    last_status                  pmu_status NOT NULL DEFAULT 'unknown',
+    max_attempted_device_version nonnegative_integer NOT NULL DEFAULT 0,
     updated_at                   timestamptz NOT NULL,
     PRIMARY KEY (company_id, serial)
 );
@@ -41,17 +58,17 @@ CREATE TABLE sites (
     company_id                 text NOT NULL,
     id                         text NOT NULL,
     customer_id                text NOT NULL,
-    name                       text NOT NULL CHECK (char_length(name) BETWEEN 2 AND 60),
-    address                    text NOT NULL CHECK (char_length(address) BETWEEN 1 AND 200),
-    lat                        double precision CHECK (lat BETWEEN -90 AND 90),
-    lng                        double precision CHECK (lng BETWEEN -180 AND 180),
+    name                       site_name NOT NULL,
+    address                    site_address NOT NULL,
+    lat                        latitude,
+    lng                        longitude,
     pmu_serial                 text NOT NULL,
-    status                     text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'decommissioned')),
+    status                     site_status NOT NULL DEFAULT 'active',
     installed_at               timestamptz NOT NULL,
     decommissioned_at          timestamptz,
     last_read_at               timestamptz,
     confirmed_configuration_id text,
-    confirmed_device_version   integer CHECK (confirmed_device_version >= 0),
+    confirmed_device_version   nonnegative_integer,
     updated_at                 timestamptz NOT NULL,
     PRIMARY KEY (company_id, id),
     FOREIGN KEY (company_id, customer_id) REFERENCES customers,
@@ -71,7 +88,7 @@ CREATE TABLE config_changes (
     company_id        text NOT NULL,
     id                text NOT NULL,
     site_id           text NOT NULL,
-    from_version      integer NOT NULL CHECK (from_version >= 0),
+    from_version      nonnegative_integer NOT NULL,
     to_version        integer NOT NULL CHECK (to_version > from_version),
     diff              json NOT NULL,
     settings          json NOT NULL,
@@ -92,13 +109,13 @@ CREATE TABLE configurations (
     company_id         text NOT NULL,
     site_id            text NOT NULL,
     id                 text NOT NULL,
-    version            integer NOT NULL CHECK (version >= 1),
-    max_load_amps      double precision NOT NULL CHECK (max_load_amps BETWEEN 1 AND 100),
-    grid_limit_kw      double precision NOT NULL CHECK (grid_limit_kw BETWEEN 0 AND 50),
-    tariff_mode        text NOT NULL CHECK (tariff_mode IN ('flat', 'timeOfUse')),
-    peak_start         text CHECK (peak_start ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$'),
-    peak_end           text CHECK (peak_end ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$'),
-    backup_reserve_pct integer NOT NULL CHECK (backup_reserve_pct BETWEEN 0 AND 100),
+    version            positive_integer NOT NULL,
+    max_load_amps      max_load_amps NOT NULL,
+    grid_limit_kw      grid_limit_kw NOT NULL,
+    tariff_mode        tariff_mode NOT NULL,
+    peak_start         time_of_day,
+    peak_end           time_of_day,
+    backup_reserve_pct percentage NOT NULL,
     updated_by         text NOT NULL REFERENCES users,
     created_at         timestamptz NOT NULL,
     updated_at         timestamptz NOT NULL,
@@ -114,14 +131,13 @@ CREATE TABLE events (
     company_id          text NOT NULL,
     id                  text NOT NULL,
     site_id             text NOT NULL,
-    type                text NOT NULL CHECK (type IN
-        ('created', 'scanned', 'configApplied', 'pmuReplaced', 'decommissioned', 'syncFailed')),
+    type                event_type NOT NULL,
     user_id             text NOT NULL REFERENCES users,
     at                  timestamptz NOT NULL,
-    note                text CHECK (char_length(note) <= 500),
+    note                varchar(500),
     pmu_serial          text,
     previous_pmu_serial text,
-    pmu_status          text CHECK (pmu_status IN ('ok', 'fault', 'unknown')),
+    pmu_status          pmu_status,
     version             integer,
     device_version      integer,
     mismatched          boolean NOT NULL DEFAULT false,
