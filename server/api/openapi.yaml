@@ -329,6 +329,22 @@ components:
       type: string
       pattern: '^[A-Za-z0-9_-]+$'
       maxLength: 64
+      # The app keeps records in plain JavaScript objects keyed by id, where
+      # these names would find the properties of Object.prototype.
+      not:
+        enum:
+          - __defineGetter__
+          - __defineSetter__
+          - __lookupGetter__
+          - __lookupSetter__
+          - __proto__
+          - constructor
+          - hasOwnProperty
+          - isPrototypeOf
+          - propertyIsEnumerable
+          - toLocaleString
+          - toString
+          - valueOf
     Timestamp:
       description: RFC 3339. The server sends UTC with six fractional digits.
       type: string

@@ -93,6 +93,20 @@ func TestInvalidItemNamesEveryInvalidField(t *testing.T) {
 	lead.sendItem(item).requireFieldErrors("name", "settings.gridLimitKw")
 }
 
+func TestIDThatNamesAPropertyOfObjectPrototypeIsRefused(t *testing.T) {
+	propertyNames := []string{
+		"__defineGetter__", "__defineSetter__", "__lookupGetter__", "__lookupSetter__", "__proto__", "constructor",
+		"hasOwnProperty", "isPrototypeOf", "propertyIsEnumerable", "toLocaleString", "toString", "valueOf",
+	}
+	for _, id := range propertyNames {
+		t.Run(id, func(t *testing.T) {
+			item := mergeFields(siteFixture{}.buildItem("createCustomer", object{"customerId": id}), object{"id": id})
+
+			shared.createLead(t).sendItem(item).requireFieldErrors("customerId", "id")
+		})
+	}
+}
+
 func TestMalformedItemIsABadRequest(t *testing.T) {
 	shared.createLead(t).sendText("POST", "/outbox", `{"id":`).requireError(400, "invalid_request")
 }

@@ -55,6 +55,8 @@ func collectSchemaErrors(violations fieldErrors, path []string, err error) {
 			collectSchemaErrors(violations, path, err.Origin)
 		case "discriminator":
 			violations.add(append(path, err.Schema.Discriminator.PropertyName), err.Reason)
+		case "not": // Its Reason is empty.
+			violations.add(slices.Concat(path, err.JSONPointer()), "is a reserved value")
 		default:
 			violations.add(slices.Concat(path, err.JSONPointer()), err.Reason)
 		}
