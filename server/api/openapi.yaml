@@ -349,12 +349,12 @@ components:
       description: RFC 3339. The server sends UTC with six fractional digits.
       type: string
       format: date-time
-      x-go-type: timestamp.Time
+      x-go-type: timestamp.Text
     NullableTimestamp:
       type: string
       format: date-time
       nullable: true
-      x-go-type: timestamp.Time
+      x-go-type: timestamp.Text
     Version:
       type: integer
       minimum: 0

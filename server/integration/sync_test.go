@@ -1,7 +1,9 @@
 package integration
 
 import (
+	"crypto/rand"
 	"net/http"
+	"sync"
 	"sync/atomic"
 	"testing"
 
@@ -99,6 +101,25 @@ func TestPollingReaderMissesNoRecordOfSixteenWriters(t *testing.T) {
 	}
 
 	assert.Equal(t, 400, len(indexRecords(pages...)))
+}
+
+// Concurrent requests for one page share a read, which may predate a change.
+func TestPageHasEveryChangeAcknowledgedBeforeItsRequest(t *testing.T) {
+	const writerCount, itemsPerWriter = 8, 10
+	lead := shared.createLead(t)
+	var writers sync.WaitGroup
+	for range writerCount {
+		writers.Go(func() {
+			for range itemsPerWriter {
+				customerID := rand.Text()
+
+				lead.sendItem(siteFixture{}.buildItem("createCustomer", object{"customerId": customerID}))
+
+				assert.Contains(t, lead.get("/sync").body, customerID)
+			}
+		})
+	}
+	writers.Wait()
 }
 
 func TestChangeIsNotMissedWhenTheDatabaseClockGoesBack(t *testing.T) {

@@ -13,6 +13,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"amptap/server/internal/auth"
+	"amptap/server/internal/changefeed"
 	"amptap/server/internal/company"
 	"amptap/server/internal/config"
 	"amptap/server/internal/database"
@@ -86,13 +87,14 @@ func newServices(pool *pgxpool.Pool, writer *company.Writer, options Options) (h
 		return httpapi.Services{}, err
 	}
 	return httpapi.Services{
-		Pool:   pool,
-		Auth:   authService,
-		Team:   team.NewService(pool, writer),
-		Outbox: outbox.NewService(pool, writer),
-		Mail:   mail.NewQueue(pool, smtpClient, settings.PublicURL, options.Logger),
-		Hub:    realtime.NewHub(),
-		Logger: options.Logger,
+		Pool:       pool,
+		Auth:       authService,
+		Team:       team.NewService(pool, writer),
+		Outbox:     outbox.NewService(pool, writer),
+		ChangeFeed: changefeed.NewService(pool),
+		Mail:       mail.NewQueue(pool, smtpClient, settings.PublicURL, options.Logger),
+		Hub:        realtime.NewHub(),
+		Logger:     options.Logger,
 	}, nil
 }
 

@@ -1,10 +1,7 @@
-// Package changefeed reads a company's records as the API sends them: by the
-// time of their last change, or by the outbox item that they belong to.
 package changefeed
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -19,40 +16,19 @@ import (
 // to include every record that has its last timestamp.
 const pageSize = 2000
 
-// ListChanges returns the page of records changed after cursor. An empty
-// cursor starts at the company's first record.
-func ListChanges(ctx context.Context, pool *pgxpool.Pool, companyID, cursor string) (api.SyncPage, error) {
-	since, err := parseCursor(cursor)
-	if err != nil {
-		return api.SyncPage{}, err
-	}
-
-	var page api.SyncPage
+// readPage reads the records changed after since from one snapshot.
+func readPage(ctx context.Context, pool *pgxpool.Pool, companyID string, since time.Time) (page api.SyncPage, err error) {
 	err = database.ReadSnapshot(ctx, pool, func(tx pgx.Tx) error {
 		pageEnd, hasMore, err := findPageEnd(ctx, tx, companyID, since)
 		if err != nil {
 			return err
 		}
-		page.Cursor = timestamp.Time{Time: pageEnd}.String()
+		page.Cursor = timestamp.Format(pageEnd)
 		page.HasMore = hasMore
 		page.ChangedRecords, err = readInterval(ctx, tx, companyID, since, pageEnd)
 		return err
 	})
-	if err != nil {
-		return api.SyncPage{}, fmt.Errorf("list changes of company %q: %w", companyID, err)
-	}
-	return page, nil
-}
-
-func parseCursor(cursor string) (time.Time, error) {
-	if cursor == "" {
-		return time.Time{}, nil
-	}
-	since, err := time.Parse(time.RFC3339Nano, cursor)
-	if err != nil {
-		return time.Time{}, api.NewError(api.ErrorCodeInvalidRequest, "since must be the cursor of an earlier page")
-	}
-	return since, nil
+	return page, err
 }
 
 // findPageEnd returns the timestamp of the page's last record. Each table has

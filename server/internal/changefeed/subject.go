@@ -25,18 +25,20 @@ func QueueItemRecords(batch database.Queuer, companyID, itemID string, subject S
 		return records
 	}
 
-	// A write attempt names only a serial ($3); its site is the one that has it.
-	const (
-		siteID     = `COALESCE($2, (SELECT id FROM sites WHERE company_id = $1 AND status = 'active' AND pmu_serial = $3))`
-		customerID = `(SELECT customer_id FROM sites WHERE company_id = $1 AND id = ` + siteID + `)`
-		siteSerial = `(SELECT pmu_serial FROM sites WHERE company_id = $1 AND id = $2)`
-	)
-	siteArgs := []any{companyID, subject.SiteID, subject.PmuSerial}
-	database.QueueRows(batch, &records.Sites, selectSites+` AND id = `+siteID, siteArgs...)
-	database.QueueRows(batch, &records.Configurations, selectConfigurations+` AND site_id = `+siteID, siteArgs...)
-	database.QueueRows(batch, &records.Customers, selectCustomers+` AND id = `+customerID, siteArgs...)
-	database.QueueRows(batch, &records.Pmus, selectPmus+` AND serial = ANY (ARRAY[$3, $4, `+siteSerial+`])`,
-		companyID, subject.SiteID, subject.PmuSerial, subject.PreviousPmuSerial)
+	siteID, siteKey := `$2`, subject.SiteID
+	if subject.SiteID == nil {
+		// A write attempt names only a serial; its site is the one that has it.
+		siteID = `(SELECT id FROM sites WHERE company_id = $1 AND status = 'active' AND pmu_serial = $2)`
+		siteKey = subject.PmuSerial
+	}
+	fromSite := ` FROM sites WHERE company_id = $1 AND id = ` + siteID
+
+	database.QueueRows(batch, &records.Sites, selectSites+` AND id = `+siteID, companyID, siteKey)
+	database.QueueRows(batch, &records.Configurations, selectConfigurations+` AND site_id = `+siteID, companyID, siteKey)
+	database.QueueRows(batch, &records.Customers, selectCustomers+` AND id = (SELECT customer_id`+fromSite+`)`,
+		companyID, siteKey)
+	database.QueueRows(batch, &records.Pmus, selectPmus+` AND serial = ANY (ARRAY[(SELECT pmu_serial`+fromSite+`), $3, $4])`,
+		companyID, siteKey, subject.PmuSerial, subject.PreviousPmuSerial)
 	database.QueueRows(batch, &records.ConfigChanges, selectConfigChanges+` AND id = $2`, companyID, itemID)
 	database.QueueRows(batch, &records.Events, selectEvents+` AND id = $2`, companyID, itemID)
 	return records

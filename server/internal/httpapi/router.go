@@ -16,6 +16,7 @@ import (
 
 	"amptap/server/api"
 	"amptap/server/internal/auth"
+	"amptap/server/internal/changefeed"
 	"amptap/server/internal/mail"
 	"amptap/server/internal/outbox"
 	"amptap/server/internal/realtime"
@@ -27,13 +28,14 @@ const minCompressedBytes = 4096
 
 // Services is what the handlers call.
 type Services struct {
-	Pool   *pgxpool.Pool
-	Auth   *auth.Service
-	Team   *team.Service
-	Outbox *outbox.Service
-	Mail   *mail.Queue
-	Hub    *realtime.Hub
-	Logger *slog.Logger
+	Pool       *pgxpool.Pool
+	Auth       *auth.Service
+	Team       *team.Service
+	Outbox     *outbox.Service
+	ChangeFeed *changefeed.Service
+	Mail       *mail.Queue
+	Hub        *realtime.Hub
+	Logger     *slog.Logger
 }
 
 type handlers struct {

@@ -8,11 +8,10 @@ import (
 	"github.com/gorilla/websocket"
 
 	"amptap/server/api"
-	"amptap/server/internal/changefeed"
 )
 
 func (h *handlers) listChanges(c *gin.Context) error {
-	page, err := changefeed.ListChanges(c.Request.Context(), h.Pool, getSession(c).CompanyID, c.Query("since"))
+	page, err := h.ChangeFeed.ListChanges(c.Request.Context(), getSession(c).CompanyID, c.Query("since"))
 	if err != nil {
 		return err
 	}

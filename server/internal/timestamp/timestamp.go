@@ -7,26 +7,19 @@ import (
 	"github.com/jackc/pgx/v5/pgtype"
 )
 
-const layout = "2006-01-02T15:04:05.000000Z"
-
-// Time marshals in UTC with six fractional digits, so that clients can order
-// timestamps as strings. time.Time keeps its zone and trims trailing zeros.
-type Time struct {
-	time.Time
+// Format returns value in UTC with six fractional digits, so that clients can
+// order timestamps as strings. time.Time's own JSON keeps its zone and trims
+// trailing zeros.
+func Format(value time.Time) string {
+	return value.UTC().Format("2006-01-02T15:04:05.000000Z")
 }
 
-func (t Time) String() string {
-	return t.UTC().Format(layout)
-}
-
-// MarshalJSON implements json.Marshaler.
-func (t Time) MarshalJSON() ([]byte, error) {
-	const quotedLayout = `"` + layout + `"`
-	return t.UTC().AppendFormat(make([]byte, 0, len(quotedLayout)), quotedLayout), nil
-}
+// Text is a timestamp that is formatted as it is scanned. A json.Marshaler
+// would be slower, because encoding/json parses a marshaler's output again.
+type Text string
 
 // ScanTimestamptz implements pgtype.TimestamptzScanner.
-func (t *Time) ScanTimestamptz(value pgtype.Timestamptz) error {
-	t.Time = value.Time
+func (t *Text) ScanTimestamptz(value pgtype.Timestamptz) error {
+	*t = Text(Format(value.Time))
 	return nil
 }
