@@ -6,12 +6,17 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"runtime/debug"
 
 	"golang.org/x/crypto/bcrypt"
 
 	"amptap/server/internal/app"
 	"amptap/server/internal/config"
 )
+
+// The live heap is a few megabytes, so at Go's default of 100 the collector
+// runs several times for one page of the change feed.
+const defaultGCPercent = 400
 
 func runServe(ctx context.Context, call invocation) error {
 	if err := parseFlags(&flag.FlagSet{}, call.args); err != nil {
@@ -27,6 +32,9 @@ func runServe(ctx context.Context, call invocation) error {
 	}
 	defer listener.Close()
 
+	if call.environment["GOGC"] == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	return app.Run(ctx, listener, app.Options{
 		Settings:   settings,
 		BcryptCost: bcrypt.DefaultCost,

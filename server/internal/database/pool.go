@@ -5,12 +5,16 @@ package database
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
 const (
+	// A write spends most of its time waiting for its commit to reach the disk,
+	// so pgx's default of one connection per CPU would leave the CPUs idle.
+	defaultPoolSize  = 16
 	connectTimeout   = 5 * time.Second
 	statementTimeout = "8s"
 	// An instance that hangs inside a transaction would otherwise hold its
@@ -23,6 +27,9 @@ func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		poolConfig.MaxConns = defaultPoolSize
 	}
 	poolConfig.ConnConfig.ConnectTimeout = connectTimeout
 	poolConfig.ConnConfig.RuntimeParams["statement_timeout"] = statementTimeout

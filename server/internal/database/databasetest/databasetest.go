@@ -10,6 +10,7 @@ import (
 	"fmt"
 	"net/url"
 	"os"
+	"strconv"
 	"strings"
 	"testing"
 	"time"
@@ -52,7 +53,19 @@ func Create() (Database, error) {
 	query := databaseURL.Query()
 	query.Del("dbname")
 	databaseURL.RawQuery = query.Encode()
-	return Database{URL: databaseURL.String(), name: name}, executeOnServer("CREATE DATABASE " + name)
+	err = executeOnServer("CREATE DATABASE " + name + " TEMPLATE template0 ENCODING 'UTF8'")
+	return Database{URL: databaseURL.String(), name: name}, err
+}
+
+// SetPoolSize returns databaseURL with poolSize as its pool_max_conns parameter.
+func SetPoolSize(t testing.TB, databaseURL string, poolSize int) string {
+	t.Helper()
+	parsed, err := url.Parse(databaseURL)
+	require.NoError(t, err)
+	query := parsed.Query()
+	query.Set("pool_max_conns", strconv.Itoa(poolSize))
+	parsed.RawQuery = query.Encode()
+	return parsed.String()
 }
 
 // Migrate applies every migration.
@@ -75,7 +88,7 @@ func (d Database) StartOutage() error {
 	return errors.Join(
 		executeOnServer("ALTER DATABASE "+d.name+" ALLOW_CONNECTIONS false"),
 		executeOnServer(`
-			SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+			SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity
 			WHERE datname = $1 AND backend_type = 'client backend'`, d.name))
 }
 
