@@ -68,6 +68,8 @@ func (h *Hub) announceChange(companyID string) {
 func (h *Hub) disconnectSession(sessionID string) {
 	h.visitSubscribers(func(subscriber *subscriber) {
 		if subscriber.sessionID == sessionID {
+			// Otherwise a later change could be announced before the socket closes.
+			delete(h.subscribersByCompany[subscriber.companyID], subscriber)
 			trySend(subscriber.closeCode, closeUnauthorized)
 		}
 	})

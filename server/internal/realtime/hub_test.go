@@ -34,3 +34,13 @@ func TestLastUnsubscriptionDeletesTheCompanysEntry(t *testing.T) {
 
 	assert.Empty(t, hub.subscribersByCompany)
 }
+
+func TestRevokedSessionIsToldOfNoLaterChange(t *testing.T) {
+	hub := NewHub()
+	revoked := hub.subscribe(session)
+
+	hub.disconnectSession("session-1")
+	hub.announceChange("company-1")
+
+	assert.Empty(t, revoked.changes)
+}
