@@ -53,12 +53,17 @@ func TestInvalidSettingIsNamedWithoutItsValue(t *testing.T) {
 		{"JWT_SECRET", "hunter2"},
 		{"PUBLIC_URL", "hunter2.example"},
 		{"PUBLIC_URL", "https://amptap.example?hunter2"},
+		{"PUBLIC_URL", "https://hunter2.example/#"},
+		{"PUBLIC_URL", "https://amptap:hunter2@amptap.example"},
 		{"SMTP_URL", "smtp://amptap:hunter2@mail.example:port"},
+		{"SMTP_URL", "smtp://amptap:12/hunter2@mail.example"},
+		{"SMTP_URL", "smtp://amptap:12#hunter2@mail.example"},
 		{"SMTP_URL", "https://amptap:hunter2@mail.example"},
 		{"SMTP_URL", "smtp://amptap:hunter2@[::1]:1025"},
 		{"MAIL_FROM", "hunter2"},
 		{"LISTEN_ADDRESS", "hunter2"},
 		{"CORS_ORIGINS", "https://preview.example/hunter2"},
+		{"CORS_ORIGINS", "https://*.hunter2.example"},
 		{"TRUSTED_PROXIES", "10.0.0.1,hunter2"},
 	}
 	for _, testCase := range testCases {

@@ -6,6 +6,7 @@ import (
 	"net"
 	"net/mail"
 	"net/url"
+	"slices"
 	"strings"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -15,14 +16,15 @@ const minJWTSecretBytes = 32
 
 func validateDatabaseURL(value string) error {
 	if _, err := pgxpool.ParseConfig(value); err != nil {
-		return errors.New("DATABASE_URL must have the form postgres://user:password@host:5432/database")
+		return errors.New("DATABASE_URL must have the form postgres://user:password@host:5432/database, " +
+			"with valid parameters and readable certificate files")
 	}
 	return nil
 }
 
 func validatePublicURL(value string) error {
 	if _, ok := parseHTTPURL(value); !ok {
-		return errors.New("PUBLIC_URL must be an http:// or https:// URL without a query")
+		return errors.New("PUBLIC_URL must be an http:// or https:// URL without credentials, a query or a fragment")
 	}
 	return nil
 }
@@ -35,9 +37,10 @@ func validateJWTSecret(value string) error {
 }
 
 func validateSMTPURL(value string) error {
-	parsed, err := url.Parse(value)
-	if err != nil || parsed.Hostname() == "" || (parsed.Scheme != "smtp" && parsed.Scheme != "smtps") {
-		return errors.New("SMTP_URL must have the form smtp[s]://[user:password@]host[:port]")
+	// An unencoded "/" in the password would make the user name the host.
+	parsed, ok := parseURL(value, "smtp", "smtps")
+	if !ok || (parsed.Path != "" && parsed.Path != "/") {
+		return errors.New("SMTP_URL must have the form smtp[s]://[user:password@]host[:port], with a percent-encoded password")
 	}
 	// go-mail joins host and port without the brackets that IPv6 needs.
 	if strings.Contains(parsed.Hostname(), ":") {
@@ -62,7 +65,7 @@ func validateListenAddress(value string) error {
 
 func validateCORSOrigins(origins []string) error {
 	for index, origin := range origins {
-		if parsed, ok := parseHTTPURL(origin); !ok || parsed.Path != "" {
+		if parsed, ok := parseHTTPURL(origin); !ok || parsed.Path != "" || strings.Contains(origin, "*") {
 			return fmt.Errorf("CORS_ORIGINS item %d must have the form http[s]://host[:port]", index+1)
 		}
 	}
@@ -79,9 +82,16 @@ func validateTrustedProxies(proxies []string) error {
 }
 
 func parseHTTPURL(value string) (*url.URL, bool) {
+	parsed, ok := parseURL(value, "http", "https")
+	return parsed, ok && parsed.User == nil
+}
+
+// parseURL accepts a URL with one of schemes and a host, and without a query or
+// a fragment, even an empty one.
+func parseURL(value string, schemes ...string) (*url.URL, bool) {
 	parsed, err := url.Parse(value)
-	if err != nil || parsed.Hostname() == "" || parsed.RawQuery != "" || parsed.Fragment != "" {
+	if err != nil || parsed.Hostname() == "" || strings.ContainsAny(value, "?#") {
 		return nil, false
 	}
-	return parsed, parsed.Scheme == "http" || parsed.Scheme == "https"
+	return parsed, slices.Contains(schemes, parsed.Scheme)
 }
