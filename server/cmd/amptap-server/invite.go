@@ -74,10 +74,12 @@ func printInvite(ctx context.Context, call invocation, addMember func(*team.Serv
 	if err != nil {
 		return err
 	}
+	// If the link fails, create-invite needs this id to make another.
+	fmt.Fprintf(call.stdout, "Company ID: %s\n", member.CompanyID)
 	link, err := auth.CreateLink(ctx, pool, settings.PublicURL, member)
 	if err != nil {
 		return err
 	}
-	fmt.Fprintf(call.stdout, "Company ID: %s\nInvite link: %s\n", member.CompanyID, link)
+	fmt.Fprintf(call.stdout, "Invite link: %s\n", link)
 	return notifier.Flush(ctx)
 }
