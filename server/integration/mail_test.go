@@ -68,6 +68,8 @@ func inviteDuringSMTPOutage(lead client) api.User {
 	waitUntil(lead.t, func() bool {
 		return server.countRows(lead.t, "mail_queue WHERE attempt_count = 1 AND next_attempt_at <= now() + '10s'") == 1
 	})
+	// However slowly the test runs, only retryEmailsNow causes another attempt.
+	server.executeSQL(lead.t, `UPDATE mail_queue SET next_attempt_at = 'infinity'`)
 	return invited
 }
 

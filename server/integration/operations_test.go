@@ -10,6 +10,7 @@ import (
 
 	"amptap/server/api"
 	"amptap/server/internal/config"
+	"amptap/server/internal/database/databasetest"
 )
 
 func TestHealthCheckSucceedsWithADatabase(t *testing.T) {
@@ -17,7 +18,10 @@ func TestHealthCheckSucceedsWithADatabase(t *testing.T) {
 }
 
 func TestRequestsAreUnavailableDuringADatabaseOutage(t *testing.T) {
-	server := startIsolatedInstance(t)
+	// A larger pool could be opening a connection, which would survive the outage.
+	server := startIsolatedInstance(t, func(settings *config.Server) {
+		settings.DatabaseURL = databasetest.SetPoolSize(t, settings.DatabaseURL, 1)
+	})
 	lead := server.createLead(t)
 
 	require.NoError(t, server.database.StartOutage())

@@ -36,7 +36,11 @@ func TestSuccessfulLoginsAreNotCounted(t *testing.T) {
 	lead := shared.createLead(t)
 	logIn := func() response { return lead.sendLogin(lead.user.Email, password) }
 
-	statuses := sendConcurrently(slices.Repeat([]func() response{logIn}, 120)...)
+	// In groups, so that no login waits for its turn until the request times out.
+	var statuses []int
+	for range 6 {
+		statuses = append(statuses, sendConcurrently(slices.Repeat([]func() response{logIn}, 20)...)...)
+	}
 
 	assert.Equal(t, slices.Repeat([]int{200}, 120), statuses)
 }

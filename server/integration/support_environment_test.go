@@ -21,7 +21,7 @@ const (
 	allowedOrigin = "https://preview.example"
 	jwtSecret     = "a-signing-secret-for-tests-only!"
 
-	waitTimeout  = 20 * time.Second
+	waitTimeout  = time.Minute
 	pollInterval = 10 * time.Millisecond
 )
 

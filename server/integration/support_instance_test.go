@@ -29,12 +29,12 @@ type instance struct {
 }
 
 // startIsolatedInstance starts an instance with its own database and SMTP server.
-func startIsolatedInstance(t *testing.T) *instance {
+func startIsolatedInstance(t *testing.T, overrides ...func(*config.Server)) *instance {
 	t.Helper()
 	isolated, err := createEnvironment()
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, isolated.close()) })
-	return isolated.startInstance(t)
+	return isolated.startInstance(t, overrides...)
 }
 
 // startInstance starts a further instance, which stops when the test ends.
