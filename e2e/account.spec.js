@@ -1,6 +1,6 @@
 import {requestResetLink, setPassword} from './support/accountActions';
 import {expect, test} from './support/fixtures';
-import {pressButton} from './support/pageActions';
+import {getHeading, pressButton} from './support/pageActions';
 
 test('refuses a wrong password', async ({company, phone, page}) => {
   await phone.submitSignIn({...company.lead, password: 'not the password'});
@@ -23,9 +23,7 @@ test('signs in with a password set from a reset email', async ({
 
   await phone.submitSignIn({email, password: 'a brand new password'});
 
-  await expect(
-    page.getByRole('heading', {name: 'Installations', exact: true}),
-  ).toBeVisible();
+  await expect(getHeading(page, 'Installations')).toBeVisible();
 });
 
 test('stays signed in after an offline restart', async ({
@@ -49,6 +47,6 @@ test('clears the cache on sign-out', async ({company, phone, page}) => {
 
   await pressButton(page, 'Sign out');
 
-  await expect(page.getByRole('heading', {name: 'Sign in'})).toBeVisible();
-  expect(await phone.storage.getEntries()).toEqual({});
+  await expect(getHeading(page, 'Sign in')).toBeVisible();
+  await expect.poll(phone.storage.getEntries).toEqual({});
 });

@@ -1,6 +1,6 @@
 import {openCustomer, pickCustomer} from './support/customerActions';
 import {expect, test} from './support/fixtures';
-import {getField, getRow, pressButton} from './support/pageActions';
+import {getField, getHeading, getRow, pressButton} from './support/pageActions';
 import {openEditSite} from './support/siteActions';
 
 async function deleteOpenCustomer(page) {
@@ -103,7 +103,7 @@ test('syncs a customer added offline with pasted contact details', async ({
   await getField(page, 'Billing address').fill('8 Feeder Road, Bristol');
   await getField(page, 'Notes').fill('Side gate\nRing first');
   await pressButton(page, 'Save');
-  await page.getByRole('heading', {name: "<b>O'Neil & Sons</b>"}).waitFor();
+  await getHeading(page, "<b>O'Neil & Sons</b>").waitFor();
   await phone.setConditions({isOnline: true});
 
   await expect.poll(company.fetchRecords).toMatchObject({

@@ -43,6 +43,9 @@ test('keeps a change applied offline Pending until the connection returns', asyn
   await phone.setConditions({isOnline: true});
 
   await expect(getVisibleText(page, 'Synced')).toBeVisible();
+  expect((await company.fetchRecords()).configurations).toMatchObject([
+    {maxLoadAmps: 40},
+  ]);
 });
 
 test('restores the settings of an earlier version as a new version', async ({

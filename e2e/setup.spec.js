@@ -4,6 +4,13 @@ import {expect, test} from './support/fixtures';
 import {getField, getHeading, pressButton} from './support/pageActions';
 import {fillWizard, scanTag, setUpPmu} from './support/setupActions';
 
+/** A reload aborts a write that IndexedDB has not committed yet. */
+async function waitForStoredText(page, pattern) {
+  const readStorage = async () =>
+    JSON.stringify(await page.context().storageState({indexedDB: true}));
+  await expect.poll(readStorage).toMatch(pattern);
+}
+
 test('lists a newly set up PMU under Active as Synced', async ({
   company,
   phone,
@@ -91,6 +98,7 @@ test('resumes an unfinished setup after a restart', async ({
   await phone.signIn(company.installer);
   await scanTag(phone, pmu);
   await fillWizard(page);
+  await waitForStoredText(page, /backupReservePct\W+20/);
 
   await phone.restartApp();
   await phone.openTab('Scan');

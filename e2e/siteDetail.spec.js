@@ -29,7 +29,15 @@ test('moves a decommissioned site to Past and frees its serial', async ({
     siteName: 'Orchard House',
     customerName: 'Mei Lin',
   });
-  await expect(getVisibleText(page, 'Synced')).toBeVisible();
+  await expect.poll(company.fetchRecords).toMatchObject({
+    sites: expect.arrayContaining([
+      expect.objectContaining({
+        name: 'Orchard House',
+        pmuSerial: 'PMU-7F21A9',
+        status: 'active',
+      }),
+    ]),
+  });
 });
 
 test("goes from Pending device through Pending to Synced on a teammate's tap", async ({
