@@ -1,7 +1,9 @@
+import {useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
-import {MAX_FONT_SCALE, typography} from '../constants/theme';
+import {maxFontScales, typography} from '../constants/theme';
+import {MaxFontScaleContext} from './FixedBar';
 
 /** `variant` is a key of `typography`; `color` is a key of the theme's colors. */
 export default function AppText({
@@ -12,9 +14,13 @@ export default function AppText({
   ...textProps
 }) {
   const {colors} = useTheme();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    maxFontScales.byVariant[variant] ?? Infinity,
+  );
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         {color: colors[color]},

@@ -1,16 +1,19 @@
+import {useContext} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
-import {MAX_FONT_SCALE, spacing, typography} from '../constants/theme';
+import {spacing, typography} from '../constants/theme';
 import useThemedStyles from '../hooks/useThemedStyles';
+import {MaxFontScaleContext} from './FixedBar';
 
 /** A themed, borderless input that fills the row which frames it. */
 export default function AppTextInput({style, ...inputProps}) {
   const {colors, dark} = useTheme();
   const styles = useThemedStyles(createStyles);
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <TextInput
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       selectionColor={colors.brand}

@@ -6,6 +6,7 @@ import {radii, sizes, spacing} from '../constants/theme';
 import useAnnouncement from '../hooks/useAnnouncement';
 import useThemedStyles from '../hooks/useThemedStyles';
 import AppText from './AppText';
+import FixedBar from './FixedBar';
 import FormScrollView from './form/FormScrollView';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
@@ -72,7 +73,7 @@ export default function BottomSheet({
           ) : (
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <FixedBar style={styles.footer}>{footer}</FixedBar>}
         </Modal>
       )}
     </Overlay>
@@ -100,7 +101,7 @@ const createStyles = colors =>
     content: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm},
     footer: {
       gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
-      paddingBottom: spacing.lg,
+      padding: spacing.lg,
+      paddingTop: spacing.xs,
     },
   });

@@ -3,17 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../constants/theme';
 import AppText from './AppText';
 
-// Keeps the longest title on one line beside an action at 320 points.
-const MAX_TITLE_FONT_SCALE = 1.35;
-
 export default function LargeTitleHeader({title, subtitle, action}) {
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText
-          role="heading"
-          variant="largeTitle"
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+        <AppText role="heading" variant="largeTitle">
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -8,6 +8,7 @@ import {sizes, spacing} from '../constants/theme';
 import useThemedStyles from '../hooks/useThemedStyles';
 import {selectHasCompletedFirstDownload} from '../store/sync/syncSelectors';
 import AppRefreshControl from './AppRefreshControl';
+import FixedBar from './FixedBar';
 import FormScrollView from './form/FormScrollView';
 import LargeTitleHeader from './LargeTitleHeader';
 import FirstDownloadBanner from './launch/FirstDownloadBanner';
@@ -53,23 +54,25 @@ export default function Screen({
           paddingRight: insets.right,
         },
       ]}>
-      {largeTitle ? (
-        <LargeTitleHeader
-          title={largeTitle}
-          subtitle={subtitle}
-          action={headerAction}
-        />
-      ) : (
-        <ScreenHeader
-          title={title}
-          backButton={backButton}
-          onBack={onBack}
-          action={headerAction}
-        />
-      )}
-      {offlineBanner && <OfflineBanner />}
-      {hasTabBar && !isDownloaded && <FirstDownloadBanner />}
-      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      <FixedBar>
+        {largeTitle ? (
+          <LargeTitleHeader
+            title={largeTitle}
+            subtitle={subtitle}
+            action={headerAction}
+          />
+        ) : (
+          <ScreenHeader
+            title={title}
+            backButton={backButton}
+            onBack={onBack}
+            action={headerAction}
+          />
+        )}
+        {offlineBanner && <OfflineBanner />}
+        {hasTabBar && !isDownloaded && <FirstDownloadBanner />}
+        {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      </FixedBar>
       {scrollable ? (
         <FormScrollView
           contentContainerStyle={[styles.content, contentStyle]}
@@ -86,7 +89,7 @@ export default function Screen({
       ) : (
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <FixedBar style={styles.footer}>{footer}</FixedBar>}
       <View style={[footer && styles.footerInset, {height: bottomInset}]} />
     </KeyboardAvoidingView>
   );

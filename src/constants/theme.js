@@ -19,8 +19,15 @@ export const sizes = {
 };
 
 export const DISABLED_OPACITY = 0.45;
-export const MAX_FONT_SCALE = 2;
 export const TOAST_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.28)';
+
+export const maxFontScales = {
+  content: 2,
+  // Text that does not scroll has to leave room for the text that does.
+  fixedBar: 1.5,
+  // At a larger scale, one word of these variants overflows 320 points.
+  byVariant: {largeTitle: 1.35, title: 1.45, heading: 1.8},
+};
 
 // Each name is a font's PostScript name and implies its weight. Adding
 // fontWeight makes Android fall back to the system font.

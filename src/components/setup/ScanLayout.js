@@ -1,6 +1,7 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
+import FixedBar from '../FixedBar';
 import Screen from '../Screen';
 import SetupDraftList from './SetupDraftList';
 
@@ -12,7 +13,7 @@ export default function ScanLayout({actions, children}) {
         <SetupDraftList />
         <View style={styles.message}>{children}</View>
       </ScrollView>
-      <View style={styles.actions}>{actions}</View>
+      <FixedBar style={styles.actions}>{actions}</FixedBar>
     </Screen>
   );
 }

@@ -10,8 +10,6 @@ import SplitRow from '../SplitRow';
 
 // A longer name takes more than two lines of the large title at 320 points.
 const MAX_LARGE_TITLE_LENGTH = 32;
-// At a larger scale an ordinary word no longer fits on one line.
-const MAX_NAME_FONT_SCALE = 1.5;
 
 export default function SiteHeading({site}) {
   const model = useSelector(state => selectReportedPmu(state, site)?.model);
@@ -20,7 +18,7 @@ export default function SiteHeading({site}) {
     <View>
       <AppText
         role="heading"
-        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+
         variant={isNameLong ? 'title' : 'largeTitle'}>
         {site.name}
       </AppText>
