@@ -261,6 +261,15 @@ describe('pull-to-refresh', () => {
     expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
   });
 
+  test('says in the header that a slow request is open', async () => {
+    const {server} = await renderAppWithSite();
+    server.holdRequests('fetchChanges');
+
+    pullToRefresh();
+
+    expect(await screen.findByText('Syncing…')).toBeOnTheScreen();
+  });
+
   test('reports an unreachable server', async () => {
     const {server} = await renderAppWithSite();
     server.failRequests('fetchChanges');

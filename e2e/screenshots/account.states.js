@@ -26,7 +26,7 @@ test('Account of a lead', async ({company, phone, page, captureState}) => {
   await pressButton(page, 'Stay signed in');
   await phone.setConditions({transportMode: 'hanging'});
   await phone.setConditions({isOnline: true});
-  await expect(page.getByText('Syncing…')).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Syncing…'})).toBeVisible();
   await captureState('account-syncing');
 });
 

@@ -31,6 +31,13 @@ test('Installations of the demo firm', async ({
   await pressButton(page, 'Clear search');
   await page.getByRole('radio', {name: 'Past · 3'}).click();
   await captureState('installations-past');
+
+  await page.getByRole('radio', {name: 'Active'}).click();
+  await phone.setConditions({transportMode: 'hanging'});
+  await phone.appState.setForeground(false);
+  await phone.appState.setForeground(true);
+  await expect(getVisibleText(page, 'Syncing…')).toBeVisible();
+  await captureState('installations-refreshing');
 });
 
 test('Installations of a new firm', async ({

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../constants/theme';
 import AppText from './AppText';
+import HeaderSubtitle from './HeaderSubtitle';
 
 export default function LargeTitleHeader({title, subtitle, action}) {
   return (
@@ -10,11 +11,7 @@ export default function LargeTitleHeader({title, subtitle, action}) {
         <AppText role="heading" variant="largeTitle">
           {title}
         </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {subtitle}
-          </AppText>
-        )}
+        {Boolean(subtitle) && <HeaderSubtitle text={subtitle} />}
       </View>
       {action}
     </View>
