@@ -2,7 +2,6 @@ import AppThemeProvider from './src/components/AppThemeProvider';
 import ErrorBoundary from './src/components/launch/ErrorBoundary';
 import MissingApiUrl from './src/components/launch/MissingApiUrl';
 import StoreProvider from './src/components/launch/StoreProvider';
-import ToastHost from './src/components/ToastHost';
 import {ServicesContext} from './src/hooks/useServices';
 import RootNavigator from './src/navigation/RootNavigator';
 
@@ -25,7 +24,6 @@ export default function App({services}) {
             <MissingApiUrl />
           )}
         </ErrorBoundary>
-        <ToastHost />
       </AppThemeProvider>
     </ServicesContext>
   );

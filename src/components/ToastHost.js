@@ -1,8 +1,7 @@
 import {ThemeProvider, useTheme} from 'react-native-paper';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import {darkTheme, lightTheme, spacing} from '../constants/theme';
+import {darkTheme, lightTheme} from '../constants/theme';
 import ToastMessage from './ToastMessage';
 
 const TOAST_CONFIG = {
@@ -13,14 +12,13 @@ const TOAST_CONFIG = {
 /** Toasts take the opposite theme, so that they stand out from the screen. */
 export default function ToastHost() {
   const {dark} = useTheme();
-  const insets = useSafeAreaInsets();
   return (
     <ThemeProvider theme={dark ? lightTheme : darkTheme}>
       <Toast
         type="message"
         config={TOAST_CONFIG}
         swipeable={false}
-        topOffset={insets.top + spacing.xs}
+        topOffset={0}
       />
     </ThemeProvider>
   );

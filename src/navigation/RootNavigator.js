@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import Splash from '../components/launch/Splash';
 import StorageFailure from '../components/launch/StorageFailure';
 import OverlayHost from '../components/OverlayHost';
+import ToastHost from '../components/ToastHost';
 import {selectAuthStatus} from '../store/auth/authSelectors';
 import {AUTH_STATUSES} from '../store/auth/authSlice';
 import {selectHasCrashed} from '../store/rootReducer';
@@ -34,6 +35,7 @@ export default function RootNavigator() {
       <OverlayHost>
         <Content />
       </OverlayHost>
+      <ToastHost />
     </NavigationContainer>
   );
 }

@@ -1,3 +1,4 @@
+import {NavigationContainer} from '@react-navigation/native';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 
 import {createFakeServices} from '../../../dev/fakes/fakeServices';
@@ -12,7 +13,9 @@ function renderLink(privacyPolicyUrl) {
     <ServicesContext value={services}>
       <AppThemeProvider>
         <PrivacyPolicyLink />
-        <ToastHost />
+        <NavigationContainer>
+          <ToastHost />
+        </NavigationContainer>
       </AppThemeProvider>
     </ServicesContext>,
   );
