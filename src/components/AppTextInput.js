@@ -6,8 +6,15 @@ import {spacing, typography} from '../constants/theme';
 import useThemedStyles from '../hooks/useThemedStyles';
 import {MaxFontScaleContext} from './FixedBar';
 
-/** A themed, borderless input that fills the row which frames it. */
-export default function AppTextInput({style, ...inputProps}) {
+/**
+ * A themed, borderless input that fills the row which frames it. `variant` is
+ * a key of `typography`.
+ */
+export default function AppTextInput({
+  variant = 'input',
+  style,
+  ...inputProps
+}) {
   const {colors, dark} = useTheme();
   const styles = useThemedStyles(createStyles);
   const maxFontScale = useContext(MaxFontScaleContext);
@@ -18,7 +25,7 @@ export default function AppTextInput({style, ...inputProps}) {
       cursorColor={colors.accent}
       selectionColor={colors.brand}
       keyboardAppearance={dark ? 'dark' : 'light'}
-      style={[styles.input, style]}
+      style={[typography[variant], styles.input, style]}
       {...inputProps}
     />
   );
@@ -27,7 +34,6 @@ export default function AppTextInput({style, ...inputProps}) {
 const createStyles = colors =>
   StyleSheet.create({
     input: {
-      ...typography.input,
       flex: 1,
       alignSelf: 'stretch',
       minWidth: 0,

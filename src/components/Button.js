@@ -1,7 +1,7 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {TouchableRipple, useTheme} from 'react-native-paper';
 
-import {DISABLED_OPACITY, radii, sizes, spacing} from '../constants/theme';
+import {radii, sizes, spacing} from '../constants/theme';
 import useThemedStyles from '../hooks/useThemedStyles';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -13,6 +13,8 @@ const LABEL_COLORS = {
   destructive: 'error',
   destructiveFilled: 'surface',
 };
+
+const FILLED_VARIANTS = ['primary', 'destructiveFilled'];
 
 // Paper's Button truncates its label to one line, which fails at 200% text size.
 export default function Button({
@@ -28,7 +30,7 @@ export default function Button({
 }) {
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
-  const labelColor = LABEL_COLORS[variant];
+  const labelColor = disabled ? 'outline' : LABEL_COLORS[variant];
 
   return (
     <TouchableRipple
@@ -42,6 +44,7 @@ export default function Button({
         styles.button,
         styles[variant],
         disabled && styles.disabled,
+        disabled && FILLED_VARIANTS.includes(variant) && styles.disabledFill,
         style,
       ]}>
       <View style={[styles.content, compact && styles.compactContent]}>
@@ -67,7 +70,8 @@ const createStyles = colors =>
     primary: {backgroundColor: colors.brand},
     outlined: {borderWidth: sizes.border, borderColor: colors.outline},
     destructiveFilled: {backgroundColor: colors.error},
-    disabled: {opacity: DISABLED_OPACITY},
+    disabled: {borderColor: colors.border},
+    disabledFill: {backgroundColor: colors.surfaceVariant},
     content: {
       minHeight: sizes.control,
       flexDirection: 'row',

@@ -18,7 +18,6 @@ export const sizes = {
   illustration: {sm: 168, md: 216, lg: 316},
 };
 
-export const DISABLED_OPACITY = 0.45;
 export const TOAST_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.28)';
 
 export const maxFontScales = {
@@ -59,6 +58,8 @@ export const typography = {
   },
   button: {fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22},
   input: {fontFamily: fonts.regular, fontSize: 16},
+  valueInput: {fontFamily: fonts.semiBold, fontSize: 20},
+  monoInput: {fontFamily: fonts.mono, fontSize: 16},
   body: {fontFamily: fonts.regular, fontSize: 15, lineHeight: 21},
   bodyStrong: {fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 21},
   caption: {fontFamily: fonts.regular, fontSize: 13, lineHeight: 18},

@@ -11,6 +11,7 @@ export default function LimitField({form, name, nextFieldName}) {
       name={name}
       label={label}
       unit={unit}
+      variant="valueInput"
       hint={formatLimitRange(name)}
       inputMode={maxDecimalCount === 0 ? 'numeric' : 'decimal'}
       autoComplete="off"

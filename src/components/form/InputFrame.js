@@ -38,7 +38,8 @@ const createStyles = colors =>
     focused: {
       padding: 0,
       borderWidth: sizes.focusBorder,
-      borderColor: colors.accent,
+      // The accent is too close to the error color.
+      borderColor: colors.text,
     },
     invalid: {borderColor: colors.error},
   });

@@ -11,7 +11,7 @@ import InputFrame from './InputFrame';
 
 /**
  * Edits the string field `name` of `form`, the result of useForm. The return
- * key focuses `nextFieldName` when given. Other props go to the TextInput.
+ * key focuses `nextFieldName` when given. Other props go to AppTextInput.
  */
 export default function TextField({
   form,

@@ -8,6 +8,7 @@ export default function SerialField({form, ...fieldProps}) {
       name="serial"
       label="PMU serial"
       hint="As printed on the unit's label"
+      variant="monoInput"
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
