@@ -5,11 +5,17 @@ import {sizes, spacing} from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
+/**
+ * `badge` moves below the text when both do not fit on one line. With
+ * `minTextWidth`, the text first wraps down to that width.
+ */
 export default function ListRow({
   title,
   subtitle,
   subtitleLineCount,
+  subtitleVariant = 'caption',
   titleColor,
+  minTextWidth,
   left,
   badge,
   right,
@@ -22,13 +28,13 @@ export default function ListRow({
     <View style={styles.row}>
       {left}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, {flexBasis: minTextWidth}]}>
           <AppText variant="bodyStrong" color={titleColor}>
             {title}
           </AppText>
           {Boolean(subtitle) && (
             <AppText
-              variant="caption"
+              variant={subtitleVariant}
               color="textSecondary"
               numberOfLines={subtitleLineCount}>
               {subtitle}
@@ -65,7 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  // The badge wraps below the text when both do not fit on one line.
   body: {
     flex: 1,
     flexDirection: 'row',

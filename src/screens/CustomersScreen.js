@@ -30,7 +30,7 @@ export default function CustomersScreen({navigation}) {
   if (!isDownloaded) {
     return (
       <Screen largeTitle="Customers" subtitle={companyName}>
-        <SkeletonList label="Loading customers" />
+        <SkeletonList withAvatars label="Loading customers" />
       </Screen>
     );
   }

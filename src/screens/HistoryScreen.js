@@ -62,7 +62,7 @@ function EmptyHistory({isLoading, hasFailed, onRetry}) {
         tone="error"
         title="Couldn't open the history"
         body="It could not be read from this phone's storage. Nothing is lost."
-        action={{label: 'Try again', onPress: onRetry}}
+        action={{label: 'Try again', icon: 'refresh', onPress: onRetry}}
       />
     );
   }

@@ -31,7 +31,7 @@ export default function PendingChangesScreen() {
         renderItem={renderRow}
         ListEmptyComponent={
           <EmptyState
-            icon="cloud-done"
+            icon="cloud-done-outline"
             tone="success"
             title="Nothing is waiting"
             body="Every change saved on this phone has reached your team."

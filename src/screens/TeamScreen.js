@@ -72,7 +72,7 @@ export default function TeamScreen() {
         />
       );
     }
-    return <SkeletonList label="Loading the team" />;
+    return <SkeletonList withAvatars label="Loading the team" />;
   }
 
   return (

@@ -1,14 +1,17 @@
 import {memo} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {SITE_STATUS_LABELS, SYNC_BADGES} from '../../constants/statusBadges';
 import {selectSiteSyncState} from '../../store/sites/syncStateSelectors';
-import AppText from '../AppText';
 import ListRow from '../ListRow';
 import SiteStatusChip from '../site/SiteStatusChip';
 import SyncBadge from '../site/SyncBadge';
 
+const MIN_NAME_WIDTH = 96;
+
 function CustomerSiteRow({site, onPress}) {
+  const {fontScale} = useWindowDimensions();
   const syncState = useSelector(state => selectSiteSyncState(state, site.id));
   if (!syncState) {
     return null;
@@ -20,11 +23,9 @@ function CustomerSiteRow({site, onPress}) {
   return (
     <ListRow
       title={site.name}
-      subtitle={
-        <AppText variant="mono" color="textSecondary">
-          {site.pmuSerial}
-        </AppText>
-      }
+      subtitle={site.pmuSerial}
+      subtitleVariant="mono"
+      minTextWidth={MIN_NAME_WIDTH * fontScale}
       aria-label={`${site.name}, ${site.pmuSerial}, ${badgeLabel}`}
       badge={
         isActive ? (

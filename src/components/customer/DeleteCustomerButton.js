@@ -28,7 +28,6 @@ export default function DeleteCustomerButton({customer, activeSites}) {
     <>
       <Button
         variant="destructive"
-        icon="trash-outline"
         label="Delete"
         aria-label="Delete customer"
         onPress={() => setIsRequested(true)}

@@ -31,16 +31,9 @@ export default function DeleteRefusedSheet({visible, activeSites, onDismiss}) {
       visible={visible}
       label={TITLE}
       onDismiss={onDismiss}
-      footer={
-        <Button
-          variant="outlined"
-          label="Close"
-          onPress={onDismiss}
-          style={styles.closeButton}
-        />
-      }>
+      footer={<Button variant="outlined" label="Close" onPress={onDismiss} />}>
       <View style={styles.message}>
-        <IconTile icon="home" tone="warning" size="lg" />
+        <IconTile icon="home-outline" tone="warning" size="lg" />
         <AppText centered role="heading" variant="heading">
           {TITLE}
         </AppText>
@@ -65,5 +58,4 @@ export default function DeleteRefusedSheet({visible, activeSites, onDismiss}) {
 
 const styles = StyleSheet.create({
   message: {alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs},
-  closeButton: {marginTop: spacing.sm},
 });

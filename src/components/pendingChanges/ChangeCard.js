@@ -12,7 +12,7 @@ import ChangeActions from './ChangeActions';
 import ChangeDetails from './ChangeDetails';
 import ChangeFailure from './ChangeFailure';
 import ChangeProgress from './ChangeProgress';
-import {findFixRoute} from './changeRecovery';
+import {canRetry, findFixRoute} from './changeRecovery';
 
 function ChangeCard({item}) {
   const navigation = useNavigation();
@@ -24,6 +24,8 @@ function ChangeCard({item}) {
   const {label, icon} = CHANGE_KINDS[item.kind];
   const isQueued = item.status === ITEM_STATUSES.queued;
   const fixRoute = findFixRoute(item);
+  const progress = isQueued && <ChangeProgress item={item} />;
+  const hasRetryButton = canRetry(item);
 
   function openSubject() {
     if (siteId) {
@@ -42,8 +44,9 @@ function ChangeCard({item}) {
       onPress={subject.exists ? openSubject : undefined}>
       <ChangeDetails item={item} />
       {!isQueued && <ChangeFailure item={item} />}
+      {hasRetryButton && progress}
       <ChangeActions item={item}>
-        {isQueued && <ChangeProgress item={item} />}
+        {!hasRetryButton && progress}
         {fixRoute && subject.exists && (
           <Button
             compact

@@ -21,10 +21,14 @@ export default function ChangeDetails({item}) {
       />
     );
   }
-  return describeChangeFields(item, customerName).map(({label, text}) => (
+  const fields = describeChangeFields(item, customerName);
+  return fields.map(({label, text, isSerial}) => (
     <SplitRow key={label} accessible>
       <AppText color="textSecondary">{label}</AppText>
-      <AppText variant="bodyStrong" numberOfLines={3} style={styles.value}>
+      <AppText
+        variant={isSerial ? 'mono' : 'bodyStrong'}
+        numberOfLines={3}
+        style={styles.value}>
         {text}
       </AppText>
     </SplitRow>

@@ -1,13 +1,19 @@
 import {formatSettingsLine} from '../../utils/settingsText';
 
+const SERIAL_LABELS = ['PMU', 'Old PMU', 'New PMU'];
+
 /**
- * Returns `{label, text}` for each field of an outbox item that is worth
- * listing. `customerName` is the name for the payload's `customerId`.
+ * Returns `{label, text, isSerial}` for each field of an outbox item that is
+ * worth listing. `customerName` is the name for the payload's `customerId`.
  */
 export default function describeChangeFields(item, customerName) {
   return Object.entries(getValuesByLabel(item, customerName))
     .filter(([, value]) => value !== undefined)
-    .map(([label, value]) => ({label, text: value ?? 'Removed'}));
+    .map(([label, value]) => ({
+      label,
+      text: value ?? 'Removed',
+      isSerial: SERIAL_LABELS.includes(label),
+    }));
 }
 
 function getValuesByLabel({kind, payload, baseSettings}, customerName) {

@@ -5,6 +5,8 @@ import useAnnouncement from '../../hooks/useAnnouncement';
 import AppText from '../AppText';
 import IconTile from '../IconTile';
 
+const MAX_TEXT_WIDTH = 304;
+
 /** The announced outcome of reading or writing a PMU. */
 export default function PmuMessage({icon, tone, title, body}) {
   useAnnouncement(`${title}\n${body}`);
@@ -22,6 +24,12 @@ export default function PmuMessage({icon, tone, title, body}) {
 }
 
 const styles = StyleSheet.create({
-  message: {alignItems: 'center', gap: spacing.sm, padding: spacing.sm},
+  message: {
+    maxWidth: MAX_TEXT_WIDTH,
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   title: {marginTop: spacing.sm},
 });

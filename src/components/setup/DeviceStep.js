@@ -46,7 +46,7 @@ export default function DeviceStep({setup}) {
 
   return (
     <WizardStep setup={setup} stepNumber={1} heading="Device" footer={footer}>
-      {!offeredDraft && <PmuIllustration />}
+      {!offeredDraft && <PmuIllustration size="sm" />}
       <DeviceNotice device={setup.device} />
       {offeredDraft && (
         <ListCard>

@@ -23,6 +23,7 @@ export default function SiteSuggestions({sites, onSelect}) {
               left={<IconTile icon="home-outline" tone="accent" />}
               title={site.name}
               subtitle={site.pmuSerial}
+              subtitleVariant="mono"
               onPress={() => onSelect(site)}
             />
           ))}
