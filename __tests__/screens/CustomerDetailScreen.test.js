@@ -153,3 +153,13 @@ test('says that a teammate deleted the open customer', async () => {
 
   expect(await screen.findByText('Priya Raman was deleted')).toBeOnTheScreen();
 });
+
+test('leads from a deleted customer to the list', async () => {
+  await renderCustomer([
+    {kind: 'deleteCustomer', payload: {customerId: 'customer-1'}},
+  ]);
+
+  await pressButton('Show customers');
+
+  expect(await findHeading('Customers')).toBeOnTheScreen();
+});

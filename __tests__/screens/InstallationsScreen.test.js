@@ -184,7 +184,7 @@ describe('search', () => {
 
     await searchSites('(');
 
-    expect(screen.getByText('No site matches')).toBeOnTheScreen();
+    expect(screen.getByText('No matching sites')).toBeOnTheScreen();
   });
 
   test('leads to a match that is under Past', async () => {

@@ -91,7 +91,9 @@ describe('a queued change', () => {
     await saveSettings({gridLimitKw: 5});
 
     expect(
-      await screen.findByText('Waiting for “Site edited”: Alder Lane garage'),
+      await screen.findByText(
+        'Waiting for an earlier change to Alder Lane garage',
+      ),
     ).toBeOnTheScreen();
   });
 

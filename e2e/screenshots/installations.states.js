@@ -21,11 +21,11 @@ test('Installations of the demo firm', async ({
   await captureState('installations-search');
 
   await page.getByRole('searchbox').fill('quayside');
-  await expect(getVisibleText(page, 'No active site matches')).toBeVisible();
+  await expect(getVisibleText(page, 'No matching active sites')).toBeVisible();
   await captureState('installations-match-in-past');
 
   await page.getByRole('searchbox').fill('lighthouse');
-  await expect(getVisibleText(page, 'No site matches')).toBeVisible();
+  await expect(getVisibleText(page, 'No matching sites')).toBeVisible();
   await captureState('installations-no-match');
 
   await pressButton(page, 'Clear search');

@@ -100,7 +100,7 @@ export const PMU_MESSAGES = Object.freeze({
 export function getFailureMessage(failure) {
   const {title, body} = PMU_MESSAGES[failure.code];
   const details = describeDetails(failure);
-  return {title, body: details ? `${details} ${body}` : body};
+  return {title, body: details ? `${details}\n${body}` : body};
 }
 
 function describeDetails(failure) {

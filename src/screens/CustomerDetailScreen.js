@@ -35,6 +35,10 @@ export default function CustomerDetailScreen({navigation, route}) {
           tone="neutral"
           title={`${customer?.name ?? 'This customer'} was deleted`}
           body="The contact details are erased. Past sites keep the name."
+          action={{
+            label: 'Show customers',
+            onPress: () => navigation.popTo('Tabs', {screen: 'Customers'}),
+          }}
         />
       </Screen>
     );

@@ -40,7 +40,7 @@ export default function CustomersScreen({navigation}) {
         <EmptyState
           icon="people-outline"
           title="No customers — add one"
-          body="Or add one as you set up a PMU."
+          body="You can also do this during a setup."
           action={addAction}
         />
       </Screen>

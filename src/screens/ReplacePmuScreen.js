@@ -34,8 +34,8 @@ const REPLACEMENT_TEXT = {
 const CORRECTION_TEXT = {
   title: 'Correct serial',
   description:
-    'The server refused this serial. The site keeps its details and settings.',
-  previousLabel: 'Refused PMU',
+    'This serial is already on another site. Your details and settings are kept.',
+  previousLabel: 'Already in use',
   writeLabel: 'Save and apply',
 };
 

@@ -10,6 +10,8 @@ import {describeSettingChanges} from '../../utils/settingsText';
 import {formatDayAndTime} from '../../utils/time';
 import Notice from '../Notice';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** `conflict` has the shape of selectSiteConflict; `action` is Notice's. */
 export default function ConflictNotice({siteId, conflict, action}) {
   const site = useSelector(state => selectSiteById(state, siteId));
@@ -52,5 +54,9 @@ function describeVersion({version, createdAt}, authorName) {
 }
 
 function describeChange({label, fromText, toText}) {
-  return `${label} went from ${fromText} to ${toText}.`;
+  return `${label} went from ${preventLineBreaks(fromText)} to ${preventLineBreaks(toText)}.`;
+}
+
+function preventLineBreaks(text) {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
 }

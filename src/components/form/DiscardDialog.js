@@ -6,7 +6,7 @@ export default function DiscardDialog(dialogProps) {
     <ConfirmDialog
       destructive
       title="Discard changes?"
-      body="What you changed here has not been saved."
+      body="Your changes have not been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       {...dialogProps}

@@ -35,7 +35,7 @@ export default function NoMatchingSites({filters}) {
       <EmptyState
         tone="neutral"
         icon="search"
-        title={`No ${noun} matches`}
+        title={`No matching ${noun}s`}
         action={{
           label: `Show ${formatCount(otherCount, GROUPS[otherStatus].noun)}`,
           variant: 'outlined',
@@ -48,7 +48,7 @@ export default function NoMatchingSites({filters}) {
     <EmptyState
       tone="neutral"
       icon="search"
-      title="No site matches"
+      title="No matching sites"
       body="Try part of a site name, serial or customer."
     />
   );

@@ -56,5 +56,5 @@ function describeDiscard(dependentCount) {
     dependentCount > 0
       ? `, with ${formatCount(dependentCount, 'later change')} built on it`
       : '';
-  return `It is removed from this phone${dependents}. This can't be undone.`;
+  return `It will be removed from this phone${dependents}. This can't be undone.`;
 }

@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 
-import {CHANGE_KINDS} from '../../constants/changeKinds';
 import {getSyncErrorMessage} from '../../constants/syncErrorMessages';
 import {spacing} from '../../constants/theme';
 import {selectIsOffline} from '../../store/connectivity/connectivitySelectors';
@@ -34,9 +33,11 @@ function selectProgress(state, item) {
   }
   const blockingItem = selectBlockingItem(state, item.id);
   if (blockingItem) {
-    const {label} = CHANGE_KINDS[blockingItem.kind];
     const {name} = selectChangeSubject(state, blockingItem.payload);
-    return {icon: 'hourglass-outline', text: `Waiting for “${label}”: ${name}`};
+    return {
+      icon: 'hourglass-outline',
+      text: `Waiting for an earlier change to ${name}`,
+    };
   }
   if (selectIsOffline(state)) {
     return {icon: 'cloud-offline-outline', text: 'Waiting for a connection'};

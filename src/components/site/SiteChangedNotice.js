@@ -32,7 +32,7 @@ export default function SiteChangedNotice({site, hidden}) {
       tone="warning"
       icon="git-compare-outline"
       title="Site changed by another installer"
-      body={`${changes.join(' ')} Saving changes only what you edit below.`}
+      body={`${changes.join(' ')} Only the fields that you edit will be saved.`}
     />
   );
 }

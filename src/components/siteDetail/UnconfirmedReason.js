@@ -14,7 +14,7 @@ export default function UnconfirmedReason({site}) {
 
 function describeReason(site, cause) {
   if (site.confirmedConfiguration) {
-    return 'The last write to this PMU was not confirmed or not kept, so it may hold other settings.';
+    return 'The last write to this PMU was not confirmed or did not sync, so it may hold other settings.';
   }
   if (!cause) {
     return null;
