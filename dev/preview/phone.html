@@ -10,6 +10,13 @@
   </head>
   <body>
     <div id="root"></div>
+    <section id="share-sheet" popover>
+      <header>
+        <h2>Simulated share sheet</h2>
+        <button popovertarget="share-sheet">Close</button>
+      </header>
+      <p></p>
+    </section>
     <script type="module" src="./phone/index.js"></script>
   </body>
 </html>

@@ -58,4 +58,9 @@ test('Help', async ({company, phone, page, captureState}) => {
     .getByRole('heading', {name: 'Badges'})
     .evaluate(heading => heading.scrollIntoView());
   await captureState('help-badges');
+
+  await page
+    .getByRole('link', {name: 'Privacy policy'})
+    .evaluate(link => link.scrollIntoView());
+  await captureState('help-privacy-policy');
 });

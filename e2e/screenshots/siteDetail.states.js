@@ -33,6 +33,10 @@ test('Site detail of the demo firm', async ({
   await captureState('site-decommission-dialog');
   await pressButton(page, 'Cancel');
   await captureState('site-actions');
+  await pressButton(page, 'Share setup record');
+  await expect(page.getByText('PMU setup record')).toBeVisible();
+  await captureState('site-share');
+  await pressButton(page, 'Close');
   await closeSite(page);
 
   await page.getByRole('radio', {name: 'Past'}).click();

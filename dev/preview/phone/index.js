@@ -11,7 +11,10 @@ import {createFakeTransport} from '../../fakes/fakeTransport';
 import {createFakeViews} from '../../fakes/fakeViews';
 import {applyConditions, loadConditions} from './conditions';
 import {createPersistentStorage} from './persistentStorage';
+import {addShareSheet} from './shareSheet';
 import SystemBars from './SystemBars';
+
+const PRIVACY_POLICY_URL = 'https://northside.example/privacy';
 
 async function startApp() {
   const apiUrl = new URLSearchParams(window.location.search).get('apiUrl');
@@ -27,7 +30,12 @@ async function startApp() {
   });
   const services = {
     ...fakeServices,
-    appConfig: {...fakeServices.appConfig, apiUrl},
+    appConfig: {
+      ...fakeServices.appConfig,
+      apiUrl,
+      privacyPolicyUrl: PRIVACY_POLICY_URL,
+    },
+    sharing: addShareSheet(fakeServices.sharing),
     api: createApiClient({baseUrl: apiUrl, fetch: transport.fetch}),
     realtime: createRealtimeClient({
       baseUrl: apiUrl,

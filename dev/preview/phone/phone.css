@@ -28,6 +28,7 @@ textarea {
 .home-indicator {
   position: fixed;
   z-index: 10000;
+  color: white;
   mix-blend-mode: difference;
   pointer-events: none;
 }
@@ -37,7 +38,6 @@ textarea {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  color: white;
 }
 
 .status-bar::before {
@@ -56,5 +56,45 @@ textarea {
   inset: auto 33% 8px;
   height: 5px;
   border-radius: 3px;
-  background: white;
+  background: currentColor;
+}
+
+/* The blend has no contrast on the mid-gray backdrop of a dialog. */
+body:has([role='dialog']) :is(.status-bar, .home-indicator) {
+  mix-blend-mode: normal;
+  color: CanvasText;
+}
+
+#share-sheet {
+  inset: auto 0 0;
+  box-sizing: border-box;
+  width: 100%;
+  max-height: 90%;
+  padding: 12px 16px 32px;
+  border: 0;
+  border-radius: 24px 24px 0 0;
+  font: 15px/21px Inter-Regular;
+}
+
+#share-sheet::backdrop {
+  background: rgb(0 0 0 / 50%);
+}
+
+#share-sheet header {
+  display: flex;
+  justify-content: space-between;
+}
+
+#share-sheet :is(h2, button) {
+  border: 0;
+  background: none;
+  font: 17px Inter-SemiBold;
+}
+
+#share-sheet p {
+  margin: 4px 0 0;
+  padding: 16px;
+  border-radius: 12px;
+  background: rgb(128 128 128 / 14%);
+  white-space: pre-wrap;
 }
