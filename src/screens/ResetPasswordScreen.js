@@ -4,9 +4,9 @@ import {useDispatch} from 'react-redux';
 import AccountErrorNotice from '../components/account/AccountErrorNotice';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
+import Card from '../components/Card';
 import EmptyState from '../components/EmptyState';
 import EmailField from '../components/form/EmailField';
-import IconTile from '../components/IconTile';
 import Screen from '../components/Screen';
 import useAccountForm from '../hooks/useAccountForm';
 import useAnnouncement from '../hooks/useAnnouncement';
@@ -64,17 +64,18 @@ export default function ResetPasswordScreen({navigation, route}) {
           />
         </>
       }>
-      <IconTile icon="key-outline" tone="accent" size="lg" />
-      <AppText color="textSecondary">
-        We'll email you a link to choose a new password. Setting it signs you
-        out on every phone.
-      </AppText>
-      <EmailField
-        form={form}
-        autoComplete="email"
-        enterKeyHint="send"
-        onSubmitEditing={submitForm}
-      />
+      <Card>
+        <AppText color="textSecondary">
+          We'll email you a link to choose a new password. Setting it signs you
+          out on every phone.
+        </AppText>
+        <EmailField
+          form={form}
+          autoComplete="email"
+          enterKeyHint="send"
+          onSubmitEditing={submitForm}
+        />
+      </Card>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {spacing} from '../../constants/theme';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import {selectReportedPmu} from '../../store/sites/siteDetailSelectors';
 import {formatRelativeTime} from '../../utils/time';
@@ -17,7 +18,7 @@ export default function LastReading({site}) {
   const now = useCurrentTime();
   return (
     <>
-      <View>
+      <View style={styles.heading}>
         <SplitRow>
           <AppText role="heading" variant="heading">
             Live info
@@ -46,3 +47,7 @@ export default function LastReading({site}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {gap: spacing.xs},
+});

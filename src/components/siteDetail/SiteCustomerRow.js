@@ -11,12 +11,14 @@ export default function SiteCustomerRow({customerId}) {
   const customer = useSelector(state => selectCustomerById(state, customerId));
 
   if (!customer) {
-    return <ListRow left={<IconTile icon="person" />} title="No customer" />;
+    return (
+      <ListRow left={<IconTile icon="person-outline" />} title="No customer" />
+    );
   }
   if (customer.deletedAt) {
     return (
       <ListRow
-        left={<IconTile icon="person" />}
+        left={<IconTile icon="person-outline" />}
         title={customer.name}
         subtitle="Deleted customer"
       />

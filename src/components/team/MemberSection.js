@@ -40,7 +40,6 @@ export default function MemberSection({title, members, onSelect}) {
                   : member.email
               }
               badge={<RoleChip user={member} />}
-              chevron={false}
               onPress={() => onSelect(member)}
             />
           );
