@@ -16,7 +16,7 @@ import (
 
 // The live heap is a few megabytes, so at Go's default of 100 the collector
 // runs several times for one page of the change feed.
-const defaultGCPercent = 400
+const defaultGCPercent = 300
 
 func runServe(ctx context.Context, call invocation) error {
 	if err := parseFlags(&flag.FlagSet{}, call.args); err != nil {
