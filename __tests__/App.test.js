@@ -1,6 +1,7 @@
 import {renderAsync, screen} from '@testing-library/react-native';
 
 import App from '../App';
+import {allowConsoleErrors} from './support/consoleErrors';
 import {buildCustomerItem} from './support/recordBuilders';
 import {
   createTestEnvironment,
@@ -109,13 +110,11 @@ test('retries after a storage read error', async () => {
 });
 
 test('restarts after an unexpected error', async () => {
-  // The error boundary and redux-saga log the error.
-  console.error.mockImplementation(() => {});
+  allowConsoleErrors();
   const {server, services} = await createTestEnvironment();
   server.api.fetchChanges.mockRejectedValueOnce(new TypeError('unexpected'));
   await renderAsync(<App services={services} />);
   await screen.findByText('Something went wrong');
-  console.error.mockClear();
 
   await pressButton('Restart');
 

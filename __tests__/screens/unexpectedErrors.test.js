@@ -2,26 +2,21 @@ import {act, screen} from '@testing-library/react-native';
 
 import * as siteThunks from '../../src/store/sites/siteThunks';
 import {renderChangedEditor} from '../support/configurationActions';
+import {allowConsoleErrors} from '../support/consoleErrors';
 import {openTab, renderApp} from '../support/renderApp';
 import {renderSiteDetail} from '../support/siteScenarios';
 import {fillField, pressButton} from '../support/userActions';
 
 const UNEXPECTED_ERROR = new Error('Unexpected failure');
 
-function silenceErrorLog() {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-}
-
-/** Also clears the log, since an unexpected entry in it fails the test. */
 function expectErrorLogged() {
   expect(console.error.mock.calls).toEqual([
     expect.arrayContaining([UNEXPECTED_ERROR]),
   ]);
-  console.error.mockClear();
 }
 
 test('offers a restart when a scan rejects', async () => {
-  silenceErrorLog();
+  allowConsoleErrors();
   const {services} = await renderApp();
   jest.spyOn(services.nfc, 'runTagSession').mockRejectedValue(UNEXPECTED_ERROR);
 
@@ -34,7 +29,7 @@ test('offers a restart when a scan rejects', async () => {
 });
 
 test('offers a restart when a write rejects', async () => {
-  silenceErrorLog();
+  allowConsoleErrors();
   const {services} = await renderChangedEditor();
   jest.spyOn(services.nfc, 'runTagSession').mockRejectedValue(UNEXPECTED_ERROR);
 
@@ -47,7 +42,7 @@ test('offers a restart when a write rejects', async () => {
 });
 
 test('shows the error beside the typed text when a save rejects', async () => {
-  silenceErrorLog();
+  allowConsoleErrors();
   await renderSiteDetail();
   jest
     .spyOn(siteThunks, 'decommissionSite')
@@ -73,7 +68,7 @@ test('offers manual entry when the NFC availability check rejects', async () => 
   expect(await screen.findByText('Enter serial instead')).toBeOnTheScreen();
 });
 
-test('says so when the system settings cannot be opened', async () => {
+test('reports system settings that cannot be opened', async () => {
   const {services} = await renderApp();
   jest.spyOn(services.nfc, 'openSettings').mockRejectedValue(UNEXPECTED_ERROR);
   await act(async () => services.nfc.setAvailability('disabled'));

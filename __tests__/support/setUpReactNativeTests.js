@@ -1,5 +1,10 @@
 import {configure} from '@testing-library/react-native';
 
+import {forbidConsoleErrors} from './consoleErrors';
+
+// React captures a stack for each element, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
+
 // In simulated time: `findBy…` and `waitFor` advance the fake timers.
 configure({asyncUtilTimeout: 5000});
 
@@ -7,11 +12,10 @@ configure({asyncUtilTimeout: 5000});
 // steps, at moments that depend on the machine's speed.
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.spyOn(console, 'error');
 });
 
+forbidConsoleErrors();
+
 afterEach(() => {
-  const errorCalls = console.error.mock.calls;
   jest.restoreAllMocks();
-  expect(errorCalls).toEqual([]);
 });
