@@ -130,11 +130,21 @@ describe('a live change that the server refuses later', () => {
     expect(screen.getByLabelText('Max load')).toHaveDisplayValue('40');
   });
 
+  test('warns that discarding its draft does not change the PMU', async () => {
+    await renderRefusedChange();
+
+    await pressButton('Discard draft');
+
+    expect(
+      await screen.findByText('The PMU holds these settings'),
+    ).toBeOnTheScreen();
+  });
+
   test('no longer counts as Failed once its draft is discarded', async () => {
     await renderRefusedChange();
 
     await pressButton('Discard draft');
-    await pressButton('Discard');
+    await pressButton('Discard it');
 
     expect(
       await screen.findByRole('button', {

@@ -136,7 +136,7 @@ describe('the draft', () => {
     await openEditor();
 
     await pressButton('Discard draft');
-    await pressButton('Discard');
+    await pressButton('Discard it');
     await openEditor();
 
     expect(screen.getByLabelText('Max load')).toHaveDisplayValue('32');

@@ -10,13 +10,13 @@ import {
 } from '../../store/pmu/configurationChanges';
 import {matchesSettings} from '../../validation/configurationSchema';
 import DiscardDialog from '../form/DiscardDialog';
+import DiscardDraftButton from '../pendingChanges/DiscardDraftButton';
 import PmuWriteSheet from '../pmu/PmuWriteSheet';
 import Screen from '../Screen';
 import ConfigurationActions from './ConfigurationActions';
 import ConfigurationFields from './ConfigurationFields';
 import ConfigurationTarget from './ConfigurationTarget';
 import DraftNotices from './DraftNotices';
-import HeaderDiscardButton from './HeaderDiscardButton';
 
 export default function ConfigurationEditor({
   site,
@@ -50,18 +50,14 @@ export default function ConfigurationEditor({
     navigation.goBack();
   }
 
-  function discardAndClose() {
-    draft.discardDraft();
-    closeScreen();
-  }
-
   function handleSheetClose({failure, siteId}) {
     if (siteId) {
       closeScreen();
     } else if (failure?.code === FAILURE_CODES.conflict) {
       draft.reloadBase();
     } else if (failure?.code === FAILURE_CODES.siteDecommissioned) {
-      discardAndClose();
+      draft.discardDraft();
+      closeScreen();
     }
   }
 
@@ -72,7 +68,13 @@ export default function ConfigurationEditor({
         key={`${base.configurationId}/${base.pmuSerial}`}
         title="Edit configuration"
         headerAction={
-          draft.isResumed && <HeaderDiscardButton onDiscard={discardAndClose} />
+          draft.isResumed && (
+            <DiscardDraftButton
+              siteId={site.id}
+              label="Discard"
+              onDiscarded={closeScreen}
+            />
+          )
         }
         footer={
           <ConfigurationActions

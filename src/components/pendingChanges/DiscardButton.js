@@ -18,6 +18,8 @@ export default function DiscardButton({
   isOnPmu,
   isSending = false,
   discardThunk,
+  onDiscarded,
+  'aria-label': accessibleName,
 }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const {runSave, isSaving, saveError} = useSave();
@@ -29,6 +31,7 @@ export default function DiscardButton({
     } else {
       showToast('Discarded');
     }
+    onDiscarded?.();
   }
 
   return (
@@ -37,6 +40,7 @@ export default function DiscardButton({
         compact
         variant="destructive"
         label={label}
+        aria-label={accessibleName}
         disabled={isSending}
         onPress={() => setIsDialogOpen(true)}
       />
