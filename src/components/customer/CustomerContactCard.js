@@ -1,4 +1,5 @@
 import useServices from '../../hooks/useServices';
+import allowEmailWrap from '../../utils/allowEmailWrap';
 import {createEmailUrl, createPhoneUrl} from '../../utils/contactUrls';
 import showToast from '../../utils/showToast';
 import Icon from '../Icon';
@@ -45,7 +46,7 @@ export default function CustomerContactCard({customer}) {
       )}
       {email && (
         <ListRow
-          title={email}
+          title={allowEmailWrap(email)}
           aria-label={`Email ${email}`}
           left={<Icon name="mail-outline" color="accent" />}
           chevron={false}

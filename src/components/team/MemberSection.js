@@ -2,6 +2,7 @@ import {useSelector} from 'react-redux';
 
 import {ROLES} from '../../constants/roles';
 import {selectUserId} from '../../store/auth/authSelectors';
+import allowEmailWrap from '../../utils/allowEmailWrap';
 import RoleChip from '../account/RoleChip';
 import Avatar from '../Avatar';
 import IconTile from '../IconTile';
@@ -33,11 +34,11 @@ export default function MemberSection({title, members, onSelect}) {
                   <Avatar name={member.name} />
                 )
               }
-              title={name}
+              title={allowEmailWrap(name)}
               subtitle={
                 member.invitePending
                   ? 'Has not set a password yet'
-                  : member.email
+                  : allowEmailWrap(member.email)
               }
               badge={<RoleChip user={member} />}
               onPress={() => onSelect(member)}

@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import {ROLES} from '../../constants/roles';
 import {selectUserId} from '../../store/auth/authSelectors';
 import {useInviteMemberMutation} from '../../store/team/teamApi';
+import allowEmailWrap from '../../utils/allowEmailWrap';
 import showToast from '../../utils/showToast';
 import AccountErrorNotice from '../account/AccountErrorNotice';
 import BottomSheet from '../BottomSheet';
@@ -51,7 +52,7 @@ export default function MemberSheet({member, onClose}) {
       dismissable={!isLoading}
       onDismiss={onClose}>
       <ListCard>
-        <ListRow title={member.email} subtitle="Email" />
+        <ListRow title={allowEmailWrap(member.email)} subtitle="Email" />
         <ListRow
           title={ROLES[member.role].label}
           subtitle={ROLES[member.role].description}
