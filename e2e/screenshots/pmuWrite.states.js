@@ -1,5 +1,8 @@
 import {createFakePmu} from '../../dev/fakes/fakePmu';
-import {openEditConfiguration} from '../support/configurationActions';
+import {
+  openEditConfiguration,
+  saveWithoutDevice,
+} from '../support/configurationActions';
 import {expect, test} from '../support/fixtures';
 import {getField, getHeading, pressButton} from '../support/pageActions';
 
@@ -104,4 +107,27 @@ test('NFC write: without NFC', async ({company, phone, page, captureState}) => {
     getHeading(page, 'Saved. The PMU has not been changed.'),
   ).toBeVisible();
   await captureState('configuration-saved-without-device');
+});
+
+test('NFC write: sync required', async ({
+  company,
+  phone,
+  page,
+  captureState,
+}) => {
+  const site = await company.createSite({version: 3});
+  await openEditConfiguration(phone, company.installer, site);
+  phone.allowConsoleError(/net::ERR_FAILED/);
+  await page.route('**/outbox', route => route.abort());
+  await getField(page, 'Max load').fill('40');
+  await saveWithoutDevice(page);
+  await company.saveConfiguration(site, {settings: {maxLoadAmps: 16}});
+  await company.recordReading(site, {pmuStatus: 'fault'});
+  // The reading proves that the configuration before it has been pulled.
+  await expect(page.getByText('The PMU reported a fault')).toBeVisible();
+
+  await pressButton(page, 'Apply to PMU');
+  await phone.presentTag(site.pmu);
+  await expect(getHeading(page, 'Sync this site first')).toBeVisible();
+  await captureState('write-sync-required');
 });
