@@ -1,8 +1,9 @@
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {spacing} from '../../constants/theme';
 import useThemedStyles from '../../hooks/useThemedStyles';
+import FixedBar from '../FixedBar';
 import FormScrollView from '../form/FormScrollView';
 
 /** A headerless layout that needs neither the store nor a navigator. */
@@ -17,9 +18,9 @@ export default function LaunchLayout({footer, children}) {
       <FormScrollView contentContainerStyle={styles.content}>
         {children}
       </FormScrollView>
-      <View style={[styles.footer, {marginBottom: insets.bottom}]}>
+      <FixedBar style={[styles.footer, {marginBottom: insets.bottom}]}>
         {footer}
-      </View>
+      </FixedBar>
     </KeyboardAvoidingView>
   );
 }
