@@ -5,6 +5,7 @@ import {createSimulation} from '../support/simulation/createSimulation';
 import {
   discardConflicts,
   drainOutboxes,
+  expectAcceptedBasesCurrent,
   expectItemsAppliedOnce,
   expectNoItemLost,
   expectServerRecords,
@@ -44,6 +45,7 @@ async function checkGuarantees(steps) {
     await discardConflicts(simulation);
     await scanResetPmus(simulation);
     const records = await simulation.fetchRecords();
+    expectAcceptedBasesCurrent(simulation);
     expectItemsAppliedOnce(simulation, records);
     expectSyncedSettingsOnPmus(simulation, records);
     for (const phone of simulation.phones) {

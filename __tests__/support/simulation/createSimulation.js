@@ -13,8 +13,8 @@ export const SETUP_SETTINGS = buildSettings({
 });
 
 /**
- * A phone for each of `users`, two customers, three PMUs and one site. Ids and
- * serials start with a unique `prefix`, so simulations can share a company.
+ * A phone for each of `users`, two customers, three PMUs and one Pending device
+ * site. Ids and serials are unique, so simulations can share a company.
  */
 export async function createSimulation(server, users) {
   const prefix = randomUUID().toUpperCase();
@@ -41,10 +41,11 @@ export async function createSimulation(server, users) {
   const phones = await Promise.all(
     users.map(user => connectPhone(server, user, {fetch: fetchAndRecord})),
   );
-  await phones[0].setUpPmu(pmus[0], {
+  const {siteId} = await phones[0].setUpPmu(pmus[0], {
     customerId: customerIds[0],
     settings: SETUP_SETTINGS,
   });
+  await phones[0].saveWithoutDevice(siteId, {gridLimitKw: 50});
   await syncPhones(...phones);
 
   return {

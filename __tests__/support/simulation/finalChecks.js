@@ -77,6 +77,21 @@ export function expectItemsAppliedOnce({acceptedItems, findPmu}, records) {
   }
 }
 
+/** A change on any other base would pass over a teammate's saved change. */
+export function expectAcceptedBasesCurrent({acceptedItems}) {
+  const configurationIdsBySiteId = {};
+  for (const {id, payload} of acceptedItems.values()) {
+    if (payload.baseConfigurationId) {
+      expect(payload.baseConfigurationId).toBe(
+        configurationIdsBySiteId[payload.siteId],
+      );
+    }
+    if (payload.settings) {
+      configurationIdsBySiteId[payload.siteId] = id;
+    }
+  }
+}
+
 export function expectSyncedSettingsOnPmus({findPmu}, records) {
   const configurations = indexBy(records.configurations, 'siteId');
   for (const {id, status, syncState, pmuSerial} of records.sites) {
