@@ -55,7 +55,7 @@ export const PMU_MESSAGES = Object.freeze({
   },
   tagReadOnly: {
     title: 'This PMU is locked',
-    body: "Its tag is read-only, so nothing was written. Ask the PMU's supplier to unlock it.",
+    body: 'Its tag is read-only, so nothing was written. Ask the supplier to unlock it.',
   },
   tagTooSmall: {
     title: "The settings don't fit on this PMU",

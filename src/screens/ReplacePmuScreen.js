@@ -34,8 +34,8 @@ const REPLACEMENT_TEXT = {
 const CORRECTION_TEXT = {
   title: 'Correct serial',
   description:
-    'This serial is already on another site. Your details and settings are kept.',
-  previousLabel: 'Already in use',
+    'This serial was not accepted. Your details and settings are kept.',
+  previousLabel: 'Not accepted',
   writeLabel: 'Save and apply',
 };
 

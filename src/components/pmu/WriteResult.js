@@ -8,7 +8,7 @@ export default function WriteResult({serial, isApplied}) {
         icon="radio-outline"
         tone="info"
         title="Saved. The PMU has not been changed."
-        body="The site stays Pending device until you or a teammate applies these settings at the PMU."
+        body="The site stays Pending device until you or a teammate applies these settings."
       />
     );
   }
