@@ -33,7 +33,7 @@ export default function DraftNotices({draft, restoredVersion}) {
         <Notice
           icon="arrow-undo-outline"
           title={`Settings from version ${restoredVersion}`}
-          body={`They are not saved yet. Saving makes them version ${base.version + 1}.`}
+          body={`Not saved yet. Saving makes them version ${base.version + 1}.`}
         />
       )}
       {isResumed && !isDraftExplained && (
