@@ -2,6 +2,7 @@ import {pickSettings} from '../../src/pmu/settings';
 import {buildHistoryEntries} from '../../src/store/history/historyEntries';
 import {createEmptyHistory} from '../../src/store/history/historyRows';
 import {projectOutbox} from '../../src/store/records/projectOutbox';
+import {isSitePendingDevice} from '../../src/store/sites/syncStateSelectors';
 
 const COLLECTIONS = [
   'companies',
@@ -39,11 +40,22 @@ export function createFakeRecords() {
         .filter(([key, record]) => record !== records[collection][key])
         .forEach(([key, record]) => putRecord(collection, key, record));
     }
+    Object.values(records.sites).forEach(updateSyncState);
     buildHistoryEntries(
       createEmptyHistory(),
       [{...item, baseSettings}],
       userId,
     ).forEach(entry => putHistory({...entry, siteId: item.payload.siteId}));
+  }
+
+  function updateSyncState(site) {
+    const {configurations, pmus} = records;
+    const syncState = isSitePendingDevice(site, configurations, pmus)
+      ? 'pendingDevice'
+      : 'synced';
+    if (site.syncState !== syncState) {
+      putRecord('sites', site.id, {...site, syncState});
+    }
   }
 
   function putHistory({diff, settings, appliedToDevice, ...event}) {

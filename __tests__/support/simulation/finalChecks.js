@@ -10,6 +10,7 @@ import {
   selectPmusBySerial,
   selectSitesById,
 } from '../../../src/store/records/recordSelectors';
+import {selectIsPendingDevice} from '../../../src/store/sites/syncStateSelectors';
 import {syncPhones} from '../realServer';
 
 const indexBy = (records, field) =>
@@ -115,6 +116,9 @@ export async function expectServerRecords({findPmu}, phone, records) {
     findPmu(pmuSerial),
   )) {
     expect(phone.getSyncState(site.id)).toBe(site.syncState);
+    expect(phone.select(selectIsPendingDevice, site.id)).toBe(
+      site.syncState === 'pendingDevice',
+    );
     await expectServerHistory(phone, site.id, records);
   }
 }

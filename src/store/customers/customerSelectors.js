@@ -1,12 +1,14 @@
 import {createSelector} from '@reduxjs/toolkit';
 
+import {createNameSorter} from '../../utils/createNameSorter';
 import {memoizeByRecord} from '../../utils/memoizeByRecord';
 import {normalizeText, splitSearchTerms} from '../../utils/searchText';
-import {sortByName} from '../../utils/sortByName';
 import {selectCustomersById} from '../records/recordSelectors';
 import {selectAllSites} from '../sites/siteSelectors';
 
 const NO_SITES = [];
+
+const sortByName = createNameSorter();
 
 /** The customers that are not deleted, in name order. */
 export const selectCustomers = createSelector(

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {sortByName} from '../../utils/sortByName';
+import {createNameSorter} from '../../utils/createNameSorter';
 import {
   selectPmusBySerial,
   selectSiteById,
@@ -10,7 +10,10 @@ import {selectSyncStateGetter, SYNC_STATES} from './syncStateSelectors';
 
 const ATTENTION_SYNC_STATES = [SYNC_STATES.failed, SYNC_STATES.pendingDevice];
 
-export const selectAllSites = createSelector([selectSitesById], sortByName);
+export const selectAllSites = createSelector(
+  [selectSitesById],
+  createNameSorter(),
+);
 
 export const selectActiveSites = createSelector([selectAllSites], sites =>
   sites.filter(site => site.status === 'active'),

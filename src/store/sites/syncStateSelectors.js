@@ -3,7 +3,10 @@ import {createSelector} from '@reduxjs/toolkit';
 import {areSettingsConfirmed, isPendingDevice} from '../../pmu/versions';
 import {selectConflictSiteIds} from '../drafts/draftSelectors';
 import {ITEM_STATUSES} from '../outbox/outboxItems';
-import {selectPendingChanges} from '../outbox/outboxSelectors';
+import {
+  selectOutboxItems,
+  selectPendingChanges,
+} from '../outbox/outboxSelectors';
 import {
   selectConfigurationsBySiteId,
   selectMaxAttemptedDeviceVersion,
@@ -21,22 +24,31 @@ export const SYNC_STATES = Object.freeze({
 /** Returns a function from a site to its sync state, for use over many sites. */
 export const selectSyncStateGetter = createSelector(
   [
+    selectOutboxItems,
     selectPendingChanges,
     selectConflictSiteIds,
     selectConfigurationsBySiteId,
     selectPmusBySerial,
   ],
-  (pendingChanges, conflictSiteIds, configurations, pmus) => {
+  (items, pendingChanges, conflictSiteIds, configurations, pmus) => {
     const getSiteId = item => item.payload.siteId;
     const pendingSiteIds = new Set(pendingChanges.map(getSiteId));
     const failedSiteIds = new Set([
       ...conflictSiteIds,
       ...pendingChanges.filter(hasFailed).map(getSiteId),
     ]);
+    const queuedSubjectIds = new Set(
+      items.flatMap(({payload}) => [payload.siteId, payload.pmuSerial]),
+    );
 
     return function getSyncState(site) {
       if (failedSiteIds.has(site.id)) {
         return SYNC_STATES.failed;
+      }
+      const hasQueuedItem =
+        queuedSubjectIds.has(site.id) || queuedSubjectIds.has(site.pmuSerial);
+      if (!hasQueuedItem) {
+        return site.syncState;
       }
       if (isSitePendingDevice(site, configurations, pmus)) {
         return SYNC_STATES.pendingDevice;
@@ -81,7 +93,7 @@ export function selectConfirmedSettings(state, siteId) {
   return isConfirmed ? confirmedConfiguration.settings : null;
 }
 
-function isSitePendingDevice(site, configurations, pmus) {
+export function isSitePendingDevice(site, configurations, pmus) {
   return (
     site?.status === 'active' &&
     isPendingDevice({
