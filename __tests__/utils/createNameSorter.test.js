@@ -30,3 +30,15 @@ test.each([
     expect(names.join(' ')).toBe(expectedNames);
   },
 );
+
+test('sorts hundreds of new records, numbers by value', () => {
+  const expectedNames = Array.from(
+    {length: 300},
+    (_, index) => `Flat ${index + 1}`,
+  );
+  const recordsById = buildRecords([...expectedNames].reverse());
+
+  const records = createNameSorter()(recordsById);
+
+  expect(records.map(record => record.name)).toEqual(expectedNames);
+});

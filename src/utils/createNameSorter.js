@@ -2,8 +2,7 @@ import {memoizeByRecord} from './memoizeByRecord';
 import {getNormalizedName} from './searchText';
 
 const NUMBER_WIDTH = 8;
-// Each insertion scans the list, so beyond a few a full sort is cheaper.
-const MAX_INSERTION_COUNT = 4;
+const MAX_INSERTION_COUNT = 100;
 
 const padNumber = digits => digits.padStart(NUMBER_WIDTH, '0');
 
@@ -49,7 +48,15 @@ function sortRecords(records) {
 }
 
 function insertRecord(sortedRecords, record) {
-  const sortKey = getSortKey(record);
-  const index = sortedRecords.findIndex(other => getSortKey(other) > sortKey);
-  sortedRecords.splice(index === -1 ? sortedRecords.length : index, 0, record);
+  let low = 0;
+  let high = sortedRecords.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (getSortKey(sortedRecords[middle]) < getSortKey(record)) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  sortedRecords.splice(low, 0, record);
 }

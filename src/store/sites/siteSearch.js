@@ -8,7 +8,7 @@ import {
 import {selectCustomersById} from '../records/recordSelectors';
 import {selectActiveSites} from './siteSelectors';
 
-// In "flat 12", the short term must not match every serial that contains 12.
+// A shorter term, such as the 12 of "flat 12", is part of too many serials.
 const MIN_SERIAL_TERM_LENGTH = 3;
 const MIN_SIMILAR_SERIAL_LENGTH = 4;
 const MAX_SIMILAR_SITE_COUNT = 3;
@@ -21,36 +21,43 @@ export const selectMatchingSites = createSelector(
     (state, sites, query) => query,
   ],
   (customersById, sites, query) => {
-    const terms = splitSearchTerms(query);
-    if (terms.length === 0) {
-      return sites;
-    }
+    const termMatches = splitSearchTerms(query).reduce(
+      (matches, term) => filterByTerm(matches, customersById, term),
+      sites,
+    );
     const serialPattern = createSerialPattern(query);
+    if (!serialPattern) {
+      return termMatches;
+    }
+    const matchedSites = new Set(termMatches);
     return sites.filter(
-      site =>
-        serialPattern?.test(site.pmuSerial) ||
-        terms.every(term =>
-          matchesTerm(site, customersById[site.customerId], term),
-        ),
+      site => matchedSites.has(site) || serialPattern.test(site.pmuSerial),
     );
   },
   // An empty query returns its input by design.
   {devModeChecks: {identityFunctionCheck: 'never'}},
 );
 
-function matchesTerm(site, customer, term) {
-  return (
-    getNormalizedName(site).includes(term) ||
-    (customer && getNormalizedName(customer).includes(term)) ||
-    (term.length >= MIN_SERIAL_TERM_LENGTH &&
-      site.pmuSerial.toLowerCase().includes(term))
-  );
+function filterByTerm(sites, customersById, term) {
+  const serialTerm =
+    term.length >= MIN_SERIAL_TERM_LENGTH && term.toUpperCase();
+  return sites.filter(site => {
+    if (
+      (serialTerm && site.pmuSerial.includes(serialTerm)) ||
+      getNormalizedName(site).includes(term)
+    ) {
+      return true;
+    }
+    const customer = customersById[site.customerId];
+    return customer && getNormalizedName(customer).includes(term);
+  });
 }
 
 /** Matches `query` across a serial's separators; null if it cannot be a serial. */
 function createSerialPattern(query) {
   const characters = query.replace(/[\s-]/g, '');
-  return /^[a-z0-9]+$/i.test(characters)
+  return characters.length >= MIN_SERIAL_TERM_LENGTH &&
+    /^[a-z0-9]+$/i.test(characters)
     ? new RegExp([...characters].join('[^a-z0-9]*'), 'i')
     : null;
 }
