@@ -2,6 +2,7 @@ import {memoizeByRecord} from './memoizeByRecord';
 import {getNormalizedName} from './searchText';
 
 const NUMBER_WIDTH = 8;
+// Each insertion shifts the list, so many changes take one full sort instead.
 const MAX_INSERTION_COUNT = 100;
 
 const padNumber = digits => digits.padStart(NUMBER_WIDTH, '0');

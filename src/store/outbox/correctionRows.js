@@ -1,5 +1,6 @@
 import {
   deleteOutboxItem,
+  getSequenceBefore,
   ITEM_STATUSES,
   putOutboxItem,
   requeueOutboxItem,
@@ -55,7 +56,7 @@ function moveCustomerCreationFirst(items, customerId) {
         status !== ITEM_STATUSES.rejected &&
         payload.customerId === customerId,
     )
-    .map(item => putOutboxItem({...item, sequence: items[0].sequence - 1}));
+    .map(item => putOutboxItem({...item, sequence: getSequenceBefore(items)}));
 }
 
 /** The correction is newer than `update`, although it is sent first. */

@@ -50,6 +50,11 @@ export function enqueueOutboxItems(state, newItems) {
   );
 }
 
+/** The sequence that puts an item before `items`, which are oldest first. */
+export function getSequenceBefore(items) {
+  return items[0].sequence - 1;
+}
+
 export function putOutboxItem(item) {
   return putRow('outbox', item.id, item);
 }

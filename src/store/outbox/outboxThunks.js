@@ -5,6 +5,7 @@ import {findDependentItems} from './outboxDependencies';
 import {
   deleteOutboxItem,
   enqueueOutboxItems,
+  getSequenceBefore,
   ITEM_STATUSES,
   requeueOutboxItem,
 } from './outboxItems';
@@ -54,7 +55,7 @@ export function buildDiscardRows(state, item) {
 export function correctOutboxItem(itemId, payloadChanges, precedingItems = []) {
   return commitItemRows(itemId, (state, item) => {
     const items = selectOutboxItems(state);
-    const sequence = items[0].sequence - 1;
+    const sequence = getSequenceBefore(items);
     return [
       ...enqueueOutboxItems(
         state,

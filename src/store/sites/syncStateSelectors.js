@@ -48,6 +48,7 @@ export const selectSyncStateGetter = createSelector(
       const hasQueuedItem =
         queuedSubjectIds.has(site.id) || queuedSubjectIds.has(site.pmuSerial);
       if (!hasQueuedItem) {
+        // The server derived it from the same records.
         return site.syncState;
       }
       if (isSitePendingDevice(site, configurations, pmus)) {
